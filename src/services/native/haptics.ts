@@ -1,0 +1,11 @@
+import { trigger } from 'react-native-haptic-feedback';
+
+import type { Haptics } from '../deviceServices';
+
+export const haptics: Haptics = {
+  triggerFeedback(outcome) {
+    trigger(
+      outcome === 'success' ? 'notificationSuccess' : 'notificationError',
+    );
+  },
+};

@@ -1,0 +1,9 @@
+"""gunicorn reads this file from its working directory. WEB_CONCURRENCY sets the worker count."""
+
+worker_class = "gevent"
+# Each open socket holds a connection, and HTTP requests wait when none is free.
+worker_connections = 10_000
+# gevent must patch the standard library before psycopg and redis are imported.
+preload_app = False
+keepalive = 75
+graceful_timeout = 5

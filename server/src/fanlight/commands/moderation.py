@@ -2,6 +2,7 @@ import json
 from uuid import UUID
 
 import click
+from flask.cli import AppGroup
 
 from fanlight.commands.transactions import commit_and_report
 from fanlight.core.database import get_row
@@ -9,7 +10,7 @@ from fanlight.models.accounts import User
 from fanlight.queries.safety import list_open_reports, load_reported_content
 from fanlight.services import moderation, pull_out_marks
 
-group = click.Group("moderation", help="Handle reports, listings, accounts and marks.")
+group = AppGroup("moderation", help="Handle reports, listings, accounts and marks.")
 
 
 @group.command("list-reports")

@@ -1,10 +1,11 @@
 import click
+from flask.cli import AppGroup
 
 from fanlight.commands.transactions import commit_and_report, get_user
 from fanlight.core.integrations import SubscriptionPlan
 from fanlight.services import subscriptions
 
-group = click.Group("subscriptions", help="Grant and revoke Fanlight Plus.")
+group = AppGroup("subscriptions", help="Grant and revoke Fanlight Plus.")
 
 
 @group.command("grant")

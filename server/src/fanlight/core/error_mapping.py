@@ -38,6 +38,8 @@ def convert_exception(error: Exception) -> ApiError:
         return error
     if isinstance(error, ValidationError):
         return _convert_field_errors(error.messages_dict)
+    if isinstance(error, RecursionError):
+        return ApiError(ErrorCode.VALIDATION_FAILED, "The JSON body is nested too deeply")
     if isinstance(error, HTTPException):
         return _convert_http_exception(error)
     if isinstance(error, OperationalError | PoolTimeoutError):

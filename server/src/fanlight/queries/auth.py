@@ -20,9 +20,13 @@ _SESSION_STATEMENT = (
 )
 
 
+def load_token_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().secret_key, TOKEN_ALGORITHM)
+
+
 def authenticate_token(token: str) -> AuthSession:
     try:
-        claims = jwt.decode(token, get_settings().secret_key, [TOKEN_ALGORITHM])
+        claims = jwt.decode(token, load_token_key(), [TOKEN_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "token is missing, invalid or expired") from error
     auth_session = db.session.scalar(_SESSION_STATEMENT, {"session_id": UUID(claims["sid"])})

@@ -8,10 +8,9 @@ from fanlight.core.clock import get_now
 from fanlight.core.database import add_row, db
 from fanlight.core.errors import ApiError, ErrorCode
 from fanlight.core.passwords import hash_password, verify_password
-from fanlight.core.settings import get_settings
 from fanlight.models.accounts import AuthSession, SignInCode, User
 from fanlight.queries.accounts import AccountView, build_account_view
-from fanlight.queries.auth import TOKEN_ALGORITHM, find_user
+from fanlight.queries.auth import TOKEN_ALGORITHM, find_user, load_token_key
 
 SESSION_LIFETIME = timedelta(days=180)
 
@@ -55,7 +54,7 @@ def create_session(user: User) -> SignInResult:
         raise ApiError(ErrorCode.ACCOUNT_SUSPENDED, f"user_id={user.id} is suspended")
     auth_session = add_row(AuthSession(user=user, expires_at=get_now() + SESSION_LIFETIME))
     claims = {"sub": str(user.id), "sid": str(auth_session.id), "exp": auth_session.expires_at}
-    token = jwt.encode(claims, get_settings().secret_key, TOKEN_ALGORITHM)
+    token = jwt.encode(claims, load_token_key(), TOKEN_ALGORITHM)
     return SignInResult(token, build_account_view(user))
 
 

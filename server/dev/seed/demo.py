@@ -20,6 +20,7 @@ from fanlight.services.favourites import add_favourite
 from fanlight.services.home_status import set_home_status
 from fanlight.services.homes import record_page_view, update_home
 from fanlight.services.interests import create_owner_update, register_interest
+from fanlight.services.safety import block_user
 from fanlight.services.saved_searches import create_saved_search
 
 INTEREST_NOTES = {
@@ -46,6 +47,7 @@ def seed_demo_data() -> None:
     seed_threads(users, homes)
     _seed_page_views(users, homes)
     invite_agent(users["ravi"], homes["fenwick"].id, str(users["agent"].email))
+    block_user(users["buyer"], users["dan"].id)
     _clear_outboxes()
 
 

@@ -1,0 +1,14 @@
+import type { Unsubscribe } from '../src/services/deviceServices';
+
+export class ListenerSet<Value> {
+  private readonly listeners = new Set<(value: Value) => void>();
+
+  subscribe = (listener: (value: Value) => void): Unsubscribe => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  emitValue(value: Value): void {
+    this.listeners.forEach(listener => listener(value));
+  }
+}

@@ -1,0 +1,80 @@
+import { Children, type PropsWithChildren } from 'react';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+
+import { SPACING, type SpacingName } from '../constants/theme';
+import { useTheme } from '../contexts/ThemeContext';
+
+interface StackProps extends ViewProps {
+  gap?: SpacingName;
+  align?: ViewStyle['alignItems'];
+  justify?: ViewStyle['justifyContent'];
+  /** Takes an equal share of the parent's remaining space. */
+  grow?: boolean;
+}
+
+export function Stack({
+  gap = 'none',
+  align,
+  justify,
+  grow,
+  style,
+  ...props
+}: StackProps) {
+  return (
+    <View
+      style={[
+        { gap: SPACING[gap], alignItems: align, justifyContent: justify },
+        grow && styles.grow,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+export function Row({
+  gap = 'sm',
+  align = 'center',
+  wrap,
+  style,
+  ...props
+}: StackProps & { wrap?: boolean }) {
+  return (
+    <Stack
+      gap={gap}
+      align={align}
+      style={[styles.row, wrap && styles.wrap, style]}
+      {...props}
+    />
+  );
+}
+
+/** Lays its children out in rows of equal cells. */
+export function Grid({
+  columnCount,
+  children,
+}: PropsWithChildren<{ columnCount: number }>) {
+  const width = `${100 / columnCount}%` as const;
+  return (
+    <View style={[styles.row, styles.wrap, styles.grid]}>
+      {Children.map(
+        children,
+        child => child && <View style={[styles.cell, { width }]}>{child}</View>,
+      )}
+    </View>
+  );
+}
+
+export function Divider() {
+  const { colors } = useTheme();
+  return <View style={[styles.divider, { backgroundColor: colors.border }]} />;
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+  grid: { margin: -SPACING.xs },
+  cell: { padding: SPACING.xs },
+  divider: { height: 1 },
+});

@@ -1,0 +1,24 @@
+import type { Person } from '../../api/generated/types.gen';
+import { useUnblockUser } from '../../api/safety';
+import { useToasts } from '../../contexts/ToastContext';
+import { Button } from '../Button';
+
+export function UnblockButton({ person }: { person: Person }) {
+  const { showError } = useToasts();
+  const unblockUser = useUnblockUser();
+  return (
+    <Button
+      isCompact
+      tone="secondary"
+      label="Unblock"
+      accessibilityLabel={`Unblock ${person.displayName}`}
+      isLoading={unblockUser.isPending}
+      onPress={() =>
+        unblockUser.mutate(
+          { path: { userId: person.id } },
+          { onError: showError },
+        )
+      }
+    />
+  );
+}

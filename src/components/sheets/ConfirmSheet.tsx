@@ -1,0 +1,51 @@
+import type { PropsWithChildren } from 'react';
+
+import type { MutationState } from '../../api/useApiMutation';
+import { useSheets } from '../../contexts/SheetContext';
+import { Button } from '../Button';
+import { Row } from '../Layout';
+import { ErrorNotice } from '../Notice';
+import { Sheet } from './Sheet';
+
+export interface ConfirmSheetProps {
+  title?: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isDirty?: boolean;
+  mutation: MutationState;
+  onConfirm: () => void;
+}
+
+/** A decision with paired buttons, which shows its request's progress and error. */
+export function ConfirmSheet({
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive,
+  mutation,
+  onConfirm,
+  ...sheetProps
+}: PropsWithChildren<ConfirmSheetProps>) {
+  const { closeSheet } = useSheets();
+  return (
+    <Sheet
+      {...sheetProps}
+      footer={
+        <>
+          <ErrorNotice error={mutation.error} />
+          <Row>
+            <Button tone="secondary" label={cancelLabel} onPress={closeSheet} />
+            <Button
+              grow
+              tone={isDestructive ? 'error' : 'primary'}
+              label={confirmLabel}
+              isLoading={mutation.isPending}
+              onPress={onConfirm}
+            />
+          </Row>
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,10 @@
+import { createContext } from 'react';
+
+import type { Account } from '../api/generated/types.gen';
+import { useRequiredContext } from './useRequiredContext';
+
+export const AccountContext = createContext<Account | null>(null);
+
+export function useAccount(): Account {
+  return useRequiredContext(AccountContext, 'AccountContext');
+}

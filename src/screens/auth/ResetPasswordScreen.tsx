@@ -1,0 +1,61 @@
+import { z } from 'zod';
+
+import { zPasswordChange } from '../../api/generated/zod.gen';
+import { Button } from '../../components/Button';
+import { FormField } from '../../components/forms/FormField';
+import { EmailField, PasswordField } from '../../components/forms/TextField';
+import { ErrorNotice } from '../../components/Notice';
+import { Footer } from '../../components/screen/Footer';
+import { Header } from '../../components/screen/Header';
+import { Screen } from '../../components/screen/Screen';
+import { ScrollBody } from '../../components/screen/ScrollBody';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { emailSchema, useSchemaForm } from '../../utils/validation';
+import { useCodeRequest, usePendingSignIn } from './PendingSignInContext';
+
+const formSchema = z.object({
+  email: emailSchema,
+  password: zPasswordChange.shape.password,
+});
+
+export function ResetPasswordScreen() {
+  const [{ email }] = usePendingSignIn();
+  const form = useSchemaForm(formSchema, { email, password: '' });
+  const { sendCode, codeRequest } = useCodeRequest();
+  const submitForm = form.handleSubmit(sendCode);
+  return (
+    <Screen>
+      <Header title="Choose a new password" />
+      <ScrollBody>
+        <Section>
+          <Text color="textMuted">
+            We'll e-mail a code to check it's you. Your other devices will be
+            signed out.
+          </Text>
+          <FormField
+            control={form.control}
+            name="email"
+            label="E-mail address"
+            component={EmailField}
+          />
+          <FormField
+            control={form.control}
+            name="password"
+            label="New password"
+            hint="At least 8 characters."
+            component={PasswordField}
+          />
+        </Section>
+      </ScrollBody>
+      <Footer>
+        <ErrorNotice error={codeRequest.error} />
+        <Button
+          label="Send my code"
+          isLoading={codeRequest.isPending}
+          onPress={() => void submitForm()}
+        />
+      </Footer>
+    </Screen>
+  );
+}

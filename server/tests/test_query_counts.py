@@ -1,9 +1,12 @@
+from contextlib import contextmanager
+
 import pytest
 from sqlalchemy import event, insert
 
 from fanlight.core.database import db
 from fanlight.models.accounts import User
 from fanlight.models.interests import Interest
+from fanlight.tasks import jobs
 from tests.support import factories
 from tests.support.factories import HomeFactory, UserFactory, get_time_from_now, session
 from tests.support.requests import set_status
@@ -34,19 +37,39 @@ ROW_CREATORS = {
 
 
 @pytest.fixture
-def count_statements(app):
+def record_statements(app):
     with app.app_context():
         engine = db.engine
 
-    def count(send_request):
+    @contextmanager
+    def record():
         statements = []
 
         def record_statement(_connection, _cursor, statement, *_arguments):
             statements.append(statement)
 
         event.listen(engine, "before_cursor_execute", record_statement)
-        response = send_request()
+        yield statements
         event.remove(engine, "before_cursor_execute", record_statement)
+
+    return record
+
+
+@pytest.fixture
+def count_job_statements(record_statements, run_job):
+    def count(job):
+        with record_statements() as statements:
+            run_job(job)
+        return len(statements)
+
+    return count
+
+
+@pytest.fixture
+def count_statements(record_statements):
+    def count(send_request):
+        with record_statements() as statements:
+            response = send_request()
         assert response.status_code == 200
         return len(statements)
 
@@ -100,3 +123,24 @@ def test_going_on_market_runs_as_many_statements_for_10000_buyers_as_for_1(
     large_count = count_statements(lambda: set_status(client, large_home, "on_market"))
 
     assert large_count == small_count
+
+
+def test_delivering_50_pushes_runs_as_many_statements_as_delivering_1(count_job_statements):
+    factories.NotificationFactory(user=UserFactory())
+    small_count = count_job_statements(jobs.deliver_pushes)
+    for user in UserFactory.create_batch(50):
+        factories.NotificationFactory(user=user)
+
+    assert count_job_statements(jobs.deliver_pushes) == small_count
+
+
+def test_alerting_20_searches_runs_as_many_statements_as_alerting_none(
+    sign_in, owner, count_job_statements
+):
+    set_status(sign_in(owner), HomeFactory(owner=owner, status="draft"), "on_market")
+    small_count = count_job_statements(jobs.send_search_alerts)
+    for buyer in UserFactory.create_batch(20):
+        sign_in(buyer).post("/me/saved-searches", json={"town": "Bath"})
+    set_status(sign_in(owner), HomeFactory(owner=owner, status="draft"), "on_market")
+
+    assert count_job_statements(jobs.send_search_alerts) == small_count

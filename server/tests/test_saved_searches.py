@@ -39,6 +39,18 @@ def test_alert_matches_as_browse_does(
     assert len(list_notification_bodies(client)) == expected_alert_count
 
 
+def test_hidden_filter_alerts_only_the_subscriber_to_an_off_market_home(
+    sign_in, buyer, subscriber, list_new_home
+):
+    clients = [sign_in(buyer), sign_in(subscriber)]
+    for client in clients:
+        client.post("/me/saved-searches", json={"tenure": "freehold"})
+
+    list_new_home("off_market")
+
+    assert [len(list_notification_bodies(client)) for client in clients] == [0, 1]
+
+
 def test_two_matching_searches_give_one_alert(sign_in, buyer, list_new_home):
     client = sign_in(buyer)
     client.post("/me/saved-searches", json={"town": "Bath"})

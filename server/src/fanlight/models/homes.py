@@ -15,20 +15,9 @@ from fanlight.models.key_facts import Heating, HomeType, OutdoorSpace, Parking, 
 
 MAX_ROOM_COUNT = 20
 LISTING_RANK_SEQUENCE = Sequence("listing_rank_sequence", metadata=Base.metadata)
-BROWSE_COLUMNS = (
-    "id",
-    "listing_rank",
-    "asking_price",
-    "owner_id",
-    "agent_id",
-    "status",
-    "type",
-    "bedrooms",
-    "tenure",
-    "parking",
-    "outdoor_space",
-    "is_chain_free",
-)
+# PostgreSQL tests a key column inside the index, several times faster than an included column.
+BROWSE_KEY_COLUMNS = ("bedrooms", "asking_price", "status", "type", "tenure", "is_chain_free")
+BROWSE_INCLUDED_COLUMNS = ("id", "listing_rank", "owner_id", "agent_id", "parking", "outdoor_space")
 
 
 class HomeStatus(StrEnum):
@@ -44,12 +33,15 @@ FOR_SALE_STATUSES = (HomeStatus.ON_MARKET, HomeStatus.UNDER_OFFER)
 LISTED_STATUSES = (HomeStatus.OFF_MARKET, *FOR_SALE_STATUSES)
 
 
-def _build_browse_index(name: str, *key_columns: str) -> Index:
-    """Include every filter column, so that Browse reads no table row to select a page."""
+def _build_browse_index(name: str, *leading_columns: str) -> Index:
+    """Cover every filter column, so that Browse reads no table row to select a page."""
     return Index(
         f"ix_homes_browse_{name}",
-        *key_columns,
-        postgresql_include=[column for column in BROWSE_COLUMNS if column not in key_columns],
+        *leading_columns,
+        *(column for column in BROWSE_KEY_COLUMNS if column not in leading_columns),
+        postgresql_include=[
+            column for column in BROWSE_INCLUDED_COLUMNS if column not in leading_columns
+        ],
         postgresql_where=text("status IN ('off_market', 'on_market', 'under_offer')"),
     )
 
@@ -70,6 +62,7 @@ class Home(Entity):
         _build_browse_index("town_price", "town_key", "asking_price", "listing_rank"),
         _build_browse_index("postcode", "outward_postcode", "listing_rank"),
         _build_browse_index("size", "type", "bedrooms", "asking_price"),
+        _build_browse_index("tenure", "tenure", "type", "bedrooms"),
     )
 
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)

@@ -1,6 +1,9 @@
 from bisect import bisect_right
 from dataclasses import dataclass
 
+from sqlalchemy import ARRAY, BigInteger, ColumnElement, func, literal
+from sqlalchemy.sql.expression import Grouping
+
 from fanlight.core.money import PENCE_PER_POUND
 
 BAND_EDGES = tuple(
@@ -20,3 +23,10 @@ class PriceBand:
 def get_price_band(price: int) -> PriceBand:
     index = bisect_right(BAND_EDGES, price)
     return PriceBand(BAND_EDGES[index - 1], BAND_EDGES[index] if index < len(BAND_EDGES) else None)
+
+
+def build_band_edges(price: ColumnElement[int]) -> tuple[ColumnElement[int], ColumnElement[int]]:
+    """Return the `min` and `max` of the band that holds `price`, as SQL."""
+    edges = Grouping(literal(list(BAND_EDGES), ARRAY(BigInteger)))
+    index = func.width_bucket(price, edges)
+    return edges[index], edges[index + 1]

@@ -1,4 +1,4 @@
-from collections.abc import Collection, Sequence
+from collections.abc import Collection
 from uuid import UUID
 
 import jwt
@@ -39,8 +39,14 @@ def find_user(email: str) -> User | None:
     return db.session.scalar(select(User).filter_by(email=email))
 
 
-def list_session_ids(user_ids: Collection[UUID]) -> Sequence[UUID]:
-    statement = select(AuthSession.id).where(
-        AuthSession.user_id.in_(user_ids), AuthSession.expires_at > get_now()
+def load_session_ids(user_ids: Collection[UUID]) -> dict[UUID, list[UUID]]:
+    """Return the ids of each account's current sessions."""
+    rows = db.session.execute(
+        select(AuthSession.user_id, AuthSession.id).where(
+            AuthSession.user_id.in_(user_ids), AuthSession.expires_at > get_now()
+        )
     )
-    return db.session.scalars(statement).all()
+    session_ids: dict[UUID, list[UUID]] = {user_id: [] for user_id in user_ids}
+    for user_id, session_id in rows:
+        session_ids[user_id].append(session_id)
+    return session_ids

@@ -1,8 +1,19 @@
 from dataclasses import dataclass
 from enum import StrEnum, auto
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ColumnElement, Select, func, literal, select, tuple_
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    Integer,
+    Select,
+    bindparam,
+    func,
+    or_,
+    select,
+    tuple_,
+)
 
 from fanlight.core.database import db
 from fanlight.core.pagination import Page, PageRequest, decode_cursor, encode_cursor
@@ -10,9 +21,11 @@ from fanlight.models.accounts import User
 from fanlight.models.homes import Home
 from fanlight.queries.home_cards import HomeCardView, load_home_cards
 from fanlight.queries.search_filters import (
+    SEARCH_PARAMETERS,
     SearchFilters,
-    build_locked_condition,
+    build_locked_match_condition,
     build_match_condition,
+    build_search_values,
 )
 
 COUNT_LIMIT = 1000
@@ -39,12 +52,10 @@ def list_homes(
     user: User, filters: SearchFilters, sort: BrowseSort, page: PageRequest
 ) -> Page[HomeCardView]:
     price, rank = (None, None) if page.cursor is None else decode_cursor(page.cursor, sort)
-    matches = select(Home.id, Home.asking_price, Home.listing_rank).where(
-        _build_browse_condition(user, filters, sort)
-    )
+    values = {**build_search_values(user, filters), "cursor_price": price, "cursor_rank": rank}
     keys: list[tuple[UUID, int | None, int | None]] = []
-    for statement in _order_matches(matches, sort, price, rank):
-        keys += db.session.execute(statement.limit(page.limit + 1 - len(keys)))
+    for statement in _build_page_statements(sort):
+        keys += db.session.execute(statement, {**values, "limit": page.limit + 1 - len(keys)})
         if len(keys) > page.limit:
             break
     cards = load_home_cards(user, [key[0] for key in keys[: page.limit]])
@@ -53,18 +64,21 @@ def list_homes(
 
 
 def count_homes(user: User, filters: SearchFilters, sort: BrowseSort) -> HomeCounts:
-    total_count = _build_capped_count(_build_browse_condition(user, filters, sort))
-    is_locked_match = build_match_condition(user, filters) & build_locked_condition(user)
-    return HomeCounts(
-        *db.session.execute(select(total_count, _build_capped_count(is_locked_match))).one()
-    )
+    values = build_search_values(user, filters)
+    return HomeCounts(*db.session.execute(_build_count_statement(sort), values).one())
 
 
-def _build_browse_condition(
-    user: User, filters: SearchFilters, sort: BrowseSort
-) -> ColumnElement[bool]:
+def build_browse_condition(sort: BrowseSort) -> ColumnElement[bool]:
     # A locked home's position in a price sort would reveal its price.
-    return build_match_condition(user, filters, include_locked=sort is BrowseSort.NEWEST)
+    return build_match_condition(SEARCH_PARAMETERS, include_locked=sort is BrowseSort.NEWEST)
+
+
+@cache
+def _build_count_statement(sort: BrowseSort) -> Select[int, int]:
+    return select(
+        _build_capped_count(build_browse_condition(sort)),
+        _build_capped_count(build_locked_match_condition(SEARCH_PARAMETERS)),
+    )
 
 
 def _build_capped_count(condition: ColumnElement[bool]) -> ColumnElement[int]:
@@ -72,25 +86,31 @@ def _build_capped_count(condition: ColumnElement[bool]) -> ColumnElement[int]:
     return select(func.count()).select_from(matches).scalar_subquery()
 
 
-def _order_matches(
-    matches: KeyStatement, sort: BrowseSort, price: int | None, rank: int | None
-) -> list[KeyStatement]:
-    """Return the statements whose rows follow the cursor (`price`, `rank`), in order."""
+@cache
+def _build_page_statements(sort: BrowseSort) -> list[KeyStatement]:
+    """Return the statements whose rows follow the cursor, in order. Unpriced homes come last."""
+    price = bindparam("cursor_price", type_=BigInteger)
+    rank = bindparam("cursor_rank", type_=BigInteger)
+    matches = (
+        select(Home.id, Home.asking_price, Home.listing_rank)
+        .where(build_browse_condition(sort))
+        .limit(bindparam("limit", type_=Integer))
+    )
     if sort is BrowseSort.NEWEST:
-        if rank is not None:
-            matches = matches.where(Home.listing_rank < rank)
-        return [matches.order_by(Home.listing_rank.desc())]
+        newest = matches.where(or_(rank.is_(None), Home.listing_rank < rank))
+        return [newest.order_by(Home.listing_rank.desc())]
 
-    descending_order = (Home.asking_price.desc(), Home.listing_rank.desc())
-    unpriced = matches.where(Home.asking_price.is_(None)).order_by(*descending_order)
-    if rank is not None and price is None:
-        return [unpriced.where(Home.listing_rank < rank)]
-
-    priced = matches.where(Home.asking_price.is_not(None))
+    key, boundary = tuple_(Home.asking_price, Home.listing_rank), tuple_(price, rank)
     is_descending = sort is BrowseSort.PRICE_DESC
-    if rank is not None:
-        key = tuple_(Home.asking_price, Home.listing_rank)
-        boundary = tuple_(literal(price, BigInteger), literal(rank, BigInteger))
-        priced = priced.where(key < boundary if is_descending else key > boundary)
+    is_before_unpriced = or_(rank.is_(None), price.is_not(None))
+    priced = matches.where(
+        Home.asking_price.is_not(None),
+        is_before_unpriced,
+        or_(rank.is_(None), key < boundary if is_descending else key > boundary),
+    )
+    unpriced = matches.where(
+        Home.asking_price.is_(None), or_(is_before_unpriced, Home.listing_rank < rank)
+    )
+    descending_order = (Home.asking_price.desc(), Home.listing_rank.desc())
     order = descending_order if is_descending else (Home.asking_price, Home.listing_rank)
-    return [priced.order_by(*order), unpriced]
+    return [priced.order_by(*order), unpriced.order_by(*descending_order)]

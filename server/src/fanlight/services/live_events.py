@@ -5,15 +5,22 @@ from uuid import UUID
 
 from flask import current_app
 
-from fanlight.queries.auth import list_session_ids
+from fanlight.queries.auth import load_session_ids
 
 
 def get_session_room(session_id: UUID) -> str:
     return f"session:{session_id}"
 
 
+def load_rooms_by_user(user_ids: Collection[UUID]) -> dict[UUID, list[str]]:
+    return {
+        user_id: [get_session_room(session_id) for session_id in session_ids]
+        for user_id, session_ids in load_session_ids(user_ids).items()
+    }
+
+
 def list_user_rooms(user_ids: Collection[UUID]) -> list[str]:
-    return [get_session_room(session_id) for session_id in list_session_ids(user_ids)]
+    return [room for rooms in load_rooms_by_user(user_ids).values() for room in rooms]
 
 
 def emit_to_rooms(rooms: list[str], event: str, payload: object) -> None:

@@ -5,7 +5,7 @@ from fanlight.queries.notifications import build_notification_view
 from fanlight.schemas.notifications import NotificationEventSchema
 from fanlight.services import notification_delivery
 from fanlight.services.auth import delete_expired_credentials
-from fanlight.services.live_events import emit_to_rooms, list_user_rooms
+from fanlight.services.live_events import emit_to_rooms, load_rooms_by_user
 from fanlight.services.search_alerts import send_next_search_alert
 from fanlight.services.subscriptions import record_lapsed_subscriptions
 from fanlight.services.viewing_reminders import REMINDER_BATCH_SIZE, send_due_reminders
@@ -14,11 +14,12 @@ from fanlight.services.viewing_requests import expire_viewing_requests
 
 def deliver_pushes() -> bool:
     notifications = notification_delivery.deliver_pushes()
+    rooms_by_user = load_rooms_by_user({notification.user_id for notification in notifications})
     db.session.commit()
     schema = NotificationEventSchema()
     for notification in notifications:
         payload = schema.dump(build_notification_view(notification))
-        emit_to_rooms(list_user_rooms([notification.user_id]), "notification.new", payload)
+        emit_to_rooms(rooms_by_user[notification.user_id], "notification.new", payload)
     return len(notifications) == notification_delivery.PUSH_BATCH_SIZE
 
 

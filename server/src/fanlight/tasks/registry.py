@@ -40,6 +40,7 @@ def _schedule_job(
         with app.app_context():
             has_more_work = job()
         if has_more_work:
-            run_job.delay()
+            # Each scheduled run starts another chain. Expiry stops them delaying other jobs.
+            run_job.apply_async(expires=interval_seconds)
 
     celery.add_periodic_task(interval_seconds, run_job.s(), expires=QUEUED_RUN_LIFETIME_SECONDS)

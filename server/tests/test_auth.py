@@ -2,9 +2,9 @@ import re
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import func, select, update
 
-from fanlight.models.accounts import SignInCode
+from fanlight.models.accounts import SignInCode, User
 from tests.support.factories import UserFactory, session
 from tests.support.responses import get_error
 from tests.support.servers import find_free_port
@@ -192,3 +192,23 @@ def test_sign_out_clears_the_push_token(sign_in):
 
     session.refresh(user)
     assert user.push_token is None
+
+
+@pytest.mark.parametrize(
+    ("changes", "expected_error"),
+    [
+        ({"password_hash": "another hash"}, (422, "invalid_credentials")),
+        ({"suspended_at": func.now()}, (403, "account_suspended")),
+    ],
+)
+def test_sign_in_fails_when_the_account_changes_during_hashing(
+    client, token, monkeypatch, changes, expected_error
+):
+    def verify_during_change(_password, _password_hash):
+        session.execute(update(User).values(changes))
+        session.commit()
+        return True
+
+    monkeypatch.setattr("fanlight.services.auth.verify_password", verify_during_change)
+
+    assert get_error(send_password(client, PASSWORD)) == expected_error

@@ -1,9 +1,13 @@
 import errno
 from datetime import UTC, datetime, timedelta
 from functools import partial
+from tempfile import SpooledTemporaryFile
 
 import pytest
+from sqlalchemy.exc import OperationalError
 
+from fanlight.core.database import db, has_rows
+from fanlight.models.photos import Photo
 from tests.support.concurrency import run_concurrently, sort_status_codes
 from tests.support.factories import PhotoFactory
 from tests.support.files import PDF_CONTENT, build_image, count_media_files
@@ -92,6 +96,31 @@ def test_full_disk_gives_an_error_and_no_partial_photo(sign_in, owner, home, set
 
     assert get_error(upload_photo(sign_in(owner), home)) == (503, "storage_unavailable")
     assert count_media_files(settings) == 0
+
+
+def test_full_temporary_directory_gives_a_storage_error(sign_in, owner, home, monkeypatch):
+    def raise_disk_full(_file, _content):
+        raise OSError(errno.ENOSPC, "No space left on device")
+
+    monkeypatch.setattr(SpooledTemporaryFile, "write", raise_disk_full)
+
+    assert get_error(upload_photo(sign_in(owner), home)) == (503, "storage_unavailable")
+
+
+def test_photo_keeps_its_files_when_the_reply_to_commit_is_lost(sign_in, owner, home, monkeypatch):
+    client, commit = sign_in(owner), db.session.commit
+
+    def commit_and_disconnect():
+        commit()
+        if has_rows(Photo.home_id == home.id):
+            raise OperationalError("COMMIT", None, ConnectionResetError())
+
+    with monkeypatch.context() as patch:
+        patch.setattr(db.session, "commit", commit_and_disconnect)
+        upload_photo(client, home)
+
+    [url] = list_photo_values(client, home, "url")
+    assert client.get(url).status_code == 200
 
 
 def test_moving_a_photo_first_makes_it_the_cover(sign_in, owner, home):

@@ -24,6 +24,9 @@ class RequestFormatter(logging.Formatter):
 
 def configure_logging(level: int = logging.INFO) -> None:
     logging.basicConfig(level=level)
+    # Without a level, each of these adds its own handler, which would bypass the formatter.
+    for name in ("socketio.server", "engineio.server"):
+        logging.getLogger(name).setLevel(logging.ERROR)
     for handler in logging.root.handlers + logging.getLogger("gunicorn.error").handlers:
         handler.setFormatter(RequestFormatter())
 

@@ -2,11 +2,13 @@ import secrets
 from collections.abc import Iterable, Iterator, Mapping
 from contextlib import contextmanager
 from enum import StrEnum
+from functools import partial
 from os import fsync
 from pathlib import Path
 
 from fanlight.core.errors import ApiError, ErrorCode
 from fanlight.core.settings import get_settings
+from fanlight.core.thread_pool import run_in_thread_pool
 
 
 class FileVariant(StrEnum):
@@ -21,11 +23,14 @@ def get_file_path(file_handle: str, variant: FileVariant) -> Path:
 
 @contextmanager
 def store_files(contents: Mapping[FileVariant, bytes]) -> Iterator[str]:
-    """Write the variants under a new handle, and delete them if the block raises."""
+    """Write the variants under a new handle, and delete them if the block raises.
+
+    Commit after the block: a commit that loses its connection may still have stored the row.
+    """
     file_handle = secrets.token_hex(16)
     try:
         for variant, content in contents.items():
-            _write_file(get_file_path(file_handle, variant), content)
+            run_in_thread_pool(partial(_write_file, get_file_path(file_handle, variant), content))
         yield file_handle
     except BaseException:
         delete_files([file_handle])

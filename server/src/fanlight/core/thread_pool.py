@@ -13,7 +13,7 @@ _job_lock = threading.Lock()
 
 
 def run_in_thread_pool(job: Callable[[], ResultT]) -> ResultT:
-    """Run CPU-bound `job` on a native thread, so that it does not stall the event loop."""
+    """Run a blocking `job` on a native thread, so that it does not stall the event loop."""
 
     def capture_api_error() -> ResultT | ApiError:
         # gevent prints a traceback for every exception that leaves a pool thread.

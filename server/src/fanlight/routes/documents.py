@@ -43,7 +43,7 @@ def upload_document(home_id: UUID) -> Document:
     with store_files({FileVariant.DOCUMENT: content}) as file_handle:
         user = get_current_user()
         document = documents.add_document(user, home_id, file_handle, len(content), **form)
-        db.session.commit()
+    db.session.commit()
     if document.file_handle != file_handle:
         delete_files([file_handle])
     return document

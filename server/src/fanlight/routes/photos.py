@@ -31,7 +31,7 @@ def upload_photo(home_id: UUID) -> Photo:
     files = {FileVariant.FULL_PHOTO: renditions.full, FileVariant.CARD_PHOTO: renditions.card}
     with store_files(files) as file_handle:
         photo = photos.add_photo(get_current_user(), home_id, file_handle, renditions, **form)
-        db.session.commit()
+    db.session.commit()
     if photo.file_handle != file_handle:
         delete_files([file_handle])
     return photo

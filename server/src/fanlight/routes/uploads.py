@@ -27,6 +27,10 @@ def read_seller_upload(
         form: Payload = schema.load({**request.form.to_dict(), **request.files.to_dict()})
     except RequestEntityTooLarge as error:
         raise too_large_error from error
+    except OSError as error:
+        # Werkzeug buffers a large upload in a temporary file.
+        message = f"Writing to the temporary directory failed: {error.strerror}"
+        raise ApiError(ErrorCode.STORAGE_UNAVAILABLE, message) from error
     content = form.pop("file").read()
     if len(content) > max_bytes:
         raise too_large_error

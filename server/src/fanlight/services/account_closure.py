@@ -2,7 +2,7 @@
 
 from sqlalchemy import select
 
-from fanlight.core.database import db
+from fanlight.core.database import db, lock_row
 from fanlight.models.accounts import PartyRole, User
 from fanlight.models.agents import OPEN_INVITE_STATUSES, AgentInvite, InviteStatus
 from fanlight.models.homes import LISTED_STATUSES, Home, HomeStatus
@@ -29,7 +29,8 @@ def close_account_activity(user: User) -> None:
             end_buyer_activity(user, user, home)
             _cancel_purchase(user, home)
         _close_invite(user, home)
-    revoke_all_sessions(user)
+    # The lock waits for a sign-in that is creating a session.
+    revoke_all_sessions(lock_row(User, user.id))
 
 
 def unlist_home(home: Home) -> None:

@@ -5,7 +5,7 @@ import jwt
 from sqlalchemy import delete
 
 from fanlight.core.clock import get_now
-from fanlight.core.database import add_row, db
+from fanlight.core.database import add_row, db, lock_row
 from fanlight.core.errors import ApiError, ErrorCode
 from fanlight.core.passwords import hash_password, verify_password
 from fanlight.models.accounts import AuthSession, SignInCode, User
@@ -36,8 +36,10 @@ def sign_in_verified_email(
 
 
 def sign_in_with_password(user: User | None, password: str) -> SignInResult:
-    is_valid = verify_password(password, user.password_hash if user else None)
-    if user is None or not is_valid:
+    password_hash = user.password_hash if user else None
+    is_valid = verify_password(password, password_hash)
+    # The password may have been changed, or the account closed, while the hash was computed.
+    if user is None or not is_valid or lock_row(User, user.id).password_hash != password_hash:
         raise ApiError(ErrorCode.INVALID_CREDENTIALS, "email and password match no account")
     return create_session(user)
 

@@ -15,7 +15,7 @@ const commands = [
   ),
   createServerCommand(
     'worker',
-    'celery --quiet --app dev.worker worker --beat --concurrency 2 --loglevel warning',
+    'celery --quiet --app dev.worker:celery worker --beat --concurrency 2 --loglevel warning',
   ),
 ];
 if (!isE2e) {

@@ -19,7 +19,7 @@ export function Avatar({
   size?: number;
 }) {
   const tone =
-    AVATAR_TONES[name.charCodeAt(0) % AVATAR_TONES.length] ?? 'success';
+    AVATAR_TONES[(name.length + 1) % AVATAR_TONES.length] ?? 'success';
   return (
     <Circle tone={tone} size={size}>
       <Text

@@ -54,7 +54,8 @@ export function Grid({
   columnCount,
   children,
 }: PropsWithChildren<{ columnCount: number }>) {
-  const width = `${100 / columnCount}%` as const;
+  // Rounded down, so that rounding errors cannot wrap the last column.
+  const width = `${Math.floor(10_000 / columnCount) / 100}%` as const;
   return (
     <View style={[styles.row, styles.wrap, styles.grid]}>
       {Children.map(

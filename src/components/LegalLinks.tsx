@@ -4,7 +4,7 @@ import type { ColorName } from '../constants/theme';
 import { Row } from './Layout';
 import { TextButton } from './TextButton';
 
-export function LegalLinks({ color = 'textMuted' }: { color?: ColorName }) {
+export function LegalLinks({ color }: { color?: ColorName }) {
   const navigation = useNavigation();
   return (
     <Row gap="lg" justify="center">

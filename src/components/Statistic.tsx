@@ -38,7 +38,7 @@ const useStyles = createStylesHook(colors => ({
   statistic: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '20%',
+    minWidth: '22%',
     alignItems: 'center',
   },
   boxed: {

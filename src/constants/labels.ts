@@ -88,7 +88,7 @@ export const FUNDING_LABELS: Record<Funding, string> = {
 
 export const CHAIN_POSITION_LABELS: Record<ChainPosition, string> = {
   first_time_buyer: 'First-time buyer',
-  nothing_to_sell: 'Nothing to sell',
+  nothing_to_sell: 'No chain',
   home_to_sell: 'Home to sell',
   home_under_offer: 'Home under offer',
 };

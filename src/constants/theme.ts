@@ -12,7 +12,7 @@ const fixedColors = {
   photoTint: 'rgba(12, 20, 17, 0.45)',
   photoScrim: 'rgba(12, 20, 17, 0.62)',
   photoErrorScrim: 'rgba(122, 24, 16, 0.82)',
-  galleryBackground: '#000000',
+  black: '#000000',
   shadow: 'rgba(12, 20, 17, 0.12)',
   transparent: 'transparent',
 };

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useAccountCounts } from '../api/accounts';
 import type { AccountCounts } from '../api/generated/types.gen';
 import { CountBadge } from '../components/CountBadge';
+import { Gradient } from '../components/Gradient';
 import { Icon, type IconName } from '../components/Icon';
 import { useBottomInset } from '../components/screen/useBottomInset';
 import { Text } from '../components/Text';
@@ -67,40 +68,51 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      {TABS.map(({ name, label, icon, selectedIcon, getBadgeCount }, index) => {
-        const isSelected = state.index === index;
-        const color = isSelected ? 'onPrimaryContainer' : 'textMuted';
-        const badgeCount = counts && getBadgeCount ? getBadgeCount(counts) : 0;
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-label={badgeCount ? `${label}, ${badgeCount} new` : label}
-            aria-selected={isSelected}
-            onPress={() => selectTab(name, index)}
-            style={[styles.tab, isSelected && styles.selectedTab]}
-          >
-            <Icon
-              name={isSelected ? selectedIcon : icon}
-              size={24}
-              color={color}
-            />
-            <Text
-              variant="tab"
-              color={color}
-              numberOfLines={1}
-              allowFontScaling={false}
-            >
-              {label}
-            </Text>
-            <View style={styles.badge}>
-              <CountBadge count={badgeCount} />
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+    <>
+      <Gradient
+        edge="bottom"
+        color="background"
+        height={bottom + TAB_BAR_HEIGHT + SPACING.sm}
+        opacities={[0, 1, 1, 1]}
+      />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {TABS.map(
+          ({ name, label, icon, selectedIcon, getBadgeCount }, index) => {
+            const isSelected = state.index === index;
+            const color = isSelected ? 'onPrimaryContainer' : 'textMuted';
+            const badgeCount =
+              counts && getBadgeCount ? getBadgeCount(counts) : 0;
+            return (
+              <Touchable
+                key={name}
+                role="tab"
+                aria-label={badgeCount ? `${label}, ${badgeCount} new` : label}
+                aria-selected={isSelected}
+                onPress={() => selectTab(name, index)}
+                style={[styles.tab, isSelected && styles.selectedTab]}
+              >
+                <Icon
+                  name={isSelected ? selectedIcon : icon}
+                  size={24}
+                  color={color}
+                />
+                <Text
+                  variant="tab"
+                  color={color}
+                  numberOfLines={1}
+                  allowFontScaling={false}
+                >
+                  {label}
+                </Text>
+                <View style={styles.badge}>
+                  <CountBadge count={badgeCount} />
+                </View>
+              </Touchable>
+            );
+          },
+        )}
+      </View>
+    </>
   );
 }
 
@@ -119,12 +131,13 @@ const useStyles = createStylesHook(colors => ({
     boxShadow: `0 6px 20px ${colors.shadow}`,
   },
   tab: {
-    flexGrow: 1,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.sheet,
-    overflow: 'hidden',
+    // Android drops the corner radius of a view that gains its first background later.
+    backgroundColor: colors.surface,
   },
   selectedTab: { backgroundColor: colors.primaryContainer },
-  badge: { position: 'absolute', top: 3, left: '52%' },
+  badge: { position: 'absolute', top: 3, left: '50%' },
 }));

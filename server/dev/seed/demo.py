@@ -11,7 +11,7 @@ from dev.seed.viewings import seed_past_viewings, seed_upcoming_viewings
 from fanlight.core.clock import get_now
 from fanlight.core.database import db
 from fanlight.models.accounts import User
-from fanlight.models.homes import Home, HomeStatus
+from fanlight.models.homes import LISTING_RANK_SEQUENCE, Home, HomeStatus
 from fanlight.models.notifications import Notification
 from fanlight.models.saved_searches import PendingSearchAlert
 from fanlight.queries.search_filters import SearchFilters
@@ -48,6 +48,7 @@ def seed_demo_data() -> None:
     _seed_page_views(users, homes)
     invite_agent(users["ravi"], homes["fenwick"].id, str(users["agent"].email))
     block_user(users["buyer"], users["dan"].id)
+    _rank_by_listing_time(homes)
     _clear_outboxes()
 
 
@@ -85,6 +86,12 @@ def _seed_page_views(users: dict[str, User], homes: dict[str, Home]) -> None:
             for home_key in ("alder", "well", "wharf", "sion"):
                 for user in visitors[-view_count:]:
                     record_page_view(user, homes[home_key])
+
+
+def _rank_by_listing_time(homes: dict[str, Home]) -> None:
+    """The history is not written in time order, so Browse's order is assigned afterwards."""
+    for home in sorted(homes.values(), key=lambda home: home.listed_at or home.created_at):
+        home.listing_rank = db.session.scalar(LISTING_RANK_SEQUENCE.next_value().select())
 
 
 def _clear_outboxes() -> None:

@@ -6,6 +6,11 @@ import { useAccount } from '../../contexts/AccountContext';
 import { ChoiceField } from '../forms/ChoiceField';
 import { ErrorNotice } from '../Notice';
 
+const CHAIN_OPTION_LABELS = {
+  ...CHAIN_POSITION_LABELS,
+  nothing_to_sell: 'Nothing to sell',
+};
+
 /** Saves each choice to the account as it is made. */
 export function BuyingPositionFields() {
   const account = useAccount();
@@ -28,7 +33,7 @@ export function BuyingPositionFields() {
       <ChoiceField
         label="Do you have a home to sell?"
         options={zChainPosition.options}
-        getLabel={chainPosition => CHAIN_POSITION_LABELS[chainPosition]}
+        getLabel={chainPosition => CHAIN_OPTION_LABELS[chainPosition]}
         value={position.chainPosition}
         onChange={chainPosition => savePosition({ chainPosition })}
         onClear={() => savePosition({ chainPosition: null })}

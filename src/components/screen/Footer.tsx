@@ -21,6 +21,8 @@ export function Footer({ children }: PropsWithChildren) {
 
 const useStyles = createStylesHook(colors => ({
   footer: {
+    // Content scrolls behind the rounded corners.
+    marginTop: -RADII.section,
     gap: SPACING.sm,
     paddingTop: SPACING.md,
     paddingHorizontal: SPACING.lg,

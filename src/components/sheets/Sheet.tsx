@@ -58,6 +58,7 @@ export function Sheet({
         <View style={styles.handle} />
       </Touchable>
       <ScrollView
+        style={styles.scroller}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
@@ -119,6 +120,7 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: RADII.round,
     backgroundColor: colors.border,
   },
+  scroller: { flexGrow: 0 },
   content: {
     gap: SPACING.lg,
     paddingHorizontal: SPACING.lg,

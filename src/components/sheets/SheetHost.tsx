@@ -6,7 +6,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { Keyboard, Platform, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -68,7 +68,15 @@ export function SheetHost({ children }: PropsWithChildren) {
       {children}
       <Modal
         isVisible={isVisible}
-        onBackdropPress={requestDismissal}
+        aria-label="Sheet"
+        customBackdrop={
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={requestDismissal}
+            style={[StyleSheet.absoluteFill, { backgroundColor: colors.black }]}
+          />
+        }
         onBackButtonPress={requestDismissal}
         // On iOS, `onModalHide` fires while the native modal is still presented.
         {...(Platform.OS === 'ios'
@@ -78,7 +86,7 @@ export function SheetHost({ children }: PropsWithChildren) {
         animationOutTiming={animationDuration}
         backdropTransitionInTiming={animationDuration}
         backdropTransitionOutTiming={1}
-        backdropColor={colors.galleryBackground}
+
         backdropOpacity={0.45}
         deviceHeight={height}
         style={styles.modal}

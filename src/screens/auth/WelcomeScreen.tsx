@@ -3,13 +3,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import welcomePhoto from '../../assets/images/welcome.jpg';
 import { Button } from '../../components/Button';
+import { Gradient } from '../../components/Gradient';
 import { Row, Stack } from '../../components/Layout';
 import { LegalLinks } from '../../components/LegalLinks';
 import { Logo } from '../../components/Logo';
 import { OfflineBanner } from '../../components/screen/OfflineBanner';
 import { Screen } from '../../components/screen/Screen';
 import { Text } from '../../components/Text';
-import { TopScrim } from '../../components/TopScrim';
 import { RADII, SPACING } from '../../constants/theme';
 import { createStylesHook } from '../../contexts/ThemeContext';
 import type { ScreenProps } from '../../navigation/routes';
@@ -22,7 +22,12 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <View style={[styles.hero, { paddingTop: insets.top + SPACING.xl }]}>
           <Image source={welcomePhoto} style={styles.photo} />
-          <TopScrim height={300} opacity={0.95} />
+          <Gradient
+            edge="top"
+            color="brandSurface"
+            height={300}
+            opacities={[0.95, 0]}
+          />
           <Row justify="center">
             <Logo width={42} />
             <Text variant="title" color="onBrand">

@@ -18,6 +18,7 @@ import { formatDateTime } from '../../utils/dates';
 import { getHomeTitle } from '../../utils/homeText';
 import { BrowseHeader } from './BrowseHeader';
 import { insertAdRows } from './browseRows';
+import { CardEntrance } from './CardEntrance';
 
 function NextViewing({ viewing }: { viewing: Viewing }) {
   const navigation = useNavigation();
@@ -55,11 +56,13 @@ export function BrowseScreen() {
         items={rows}
         skeleton="cards"
         getItemType={row => row.cardType}
-        renderItem={row =>
+        renderItem={(row, index) =>
           row.cardType === 'ad' ? (
             AdSlot && <AdSlot />
           ) : (
-            <HomeCardView card={row} />
+            <CardEntrance index={index}>
+              <HomeCardView card={row} />
+            </CardEntrance>
           )
         }
         header={nextViewing && <NextViewing viewing={nextViewing} />}

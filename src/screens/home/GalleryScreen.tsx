@@ -85,8 +85,8 @@ function PhotoPager({
 export function GalleryScreen({ navigation, route }: ScreenProps<'Gallery'>) {
   const homeQuery = useHome(route.params.homeId);
   return (
-    <Screen hasDarkTop background="galleryBackground">
-      <HeaderSurface color="galleryBackground">
+    <Screen hasDarkTop background="black">
+      <HeaderSurface color="black">
         <Row justify="space-between">
           <IconButton
             tone="brand"

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorCode } from '../../api/errors';
 import type { Home } from '../../api/generated/types.gen';
 import { useHome } from '../../api/homes';
+import { Gradient } from '../../components/Gradient';
 import { FavouriteButton } from '../../components/homes/FavouriteButton';
 import { WithdrawInterestSheet } from '../../components/homes/WithdrawInterestSheet';
 import { IconButton } from '../../components/IconButton';
@@ -16,7 +17,6 @@ import { ScrollBody } from '../../components/screen/ScrollBody';
 import { MenuSheet, type MenuItem } from '../../components/sheets/MenuSheet';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryPlaceholder } from '../../components/states/QueryPlaceholder';
-import { TopScrim } from '../../components/TopScrim';
 import { ERROR_MESSAGES } from '../../constants/errorMessages';
 import { CONTROL_HEIGHT, SPACING } from '../../constants/theme';
 import { useSheets } from '../../contexts/SheetContext';
@@ -101,7 +101,12 @@ export function HomeDetailScreen({
       <ScrollBody query={homeQuery}>
         <Listing home={home} isJustUnlocked={isJustUnlocked} />
       </ScrollBody>
-      <TopScrim height={insets.top + CONTROL_HEIGHT} opacity={0.7} />
+      <Gradient
+        edge="top"
+        color="brandSurface"
+        height={insets.top + CONTROL_HEIGHT}
+        opacities={[0.7, 0]}
+      />
       <Stack
         gap="sm"
         style={[styles.controls, { top: insets.top + SPACING.sm }]}

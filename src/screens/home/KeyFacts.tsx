@@ -21,7 +21,7 @@ function EpcScale({ rating }: { rating: string }) {
         >
           <Text
             variant={band === rating ? 'title' : 'labelStrong'}
-            color="galleryBackground"
+            color="black"
             allowFontScaling={false}
           >
             {band}

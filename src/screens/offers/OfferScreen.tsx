@@ -65,7 +65,13 @@ function OfferActions({ offer }: { offer: Offer }) {
   }
   return (
     <Footer>
-      {renderAction('accept', `Accept ${formatPrice(offer.amount)}`, 'primary')}
+      <Row>
+        {renderAction(
+          'accept',
+          `Accept ${formatPrice(offer.amount)}`,
+          'primary',
+        )}
+      </Row>
       <Row>
         {renderAction('reject', 'Reject', 'error')}
         {renderAction('counter', 'Counter', 'secondary')}

@@ -62,9 +62,7 @@ export function PlanPicker({ plans, selectedPlan, onSelect }: PlanPickerProps) {
 
 const useStyles = createStylesHook(colors => ({
   plan: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: '40%',
+    flex: 1,
     padding: SPACING.md,
     borderRadius: RADII.panel,
     borderWidth: 2,

@@ -47,7 +47,7 @@ export function PlusBenefits() {
   const [search] = useSearch();
   const counts = useHomeCounts({ ...search, status: undefined }).data;
   return (
-    <Stack gap="md">
+    <Stack gap="lg">
       <Logo width={76} />
       <Stack gap="xs">
         <Text variant="bodyStrong" color="accent">

@@ -12,8 +12,8 @@ import { Touchable } from '../../components/Touchable';
 import { RADII, SPACING } from '../../constants/theme';
 import { createStylesHook } from '../../contexts/ThemeContext';
 import { useToasts } from '../../contexts/ToastContext';
-import { describeBuyer } from '../../utils/buyerText';
-import { joinDetails } from '../../utils/text';
+import { describeBuyingPosition } from '../../utils/buyerText';
+import { formatCount, joinDetails } from '../../utils/text';
 import { TimeColumn } from './TimeColumn';
 
 function OpenSlot({ slot }: { slot: Slot }) {
@@ -54,8 +54,11 @@ function BookedSlot({ slot, buyer }: { slot: Slot; buyer: Buyer }) {
       <Stack grow align="flex-start">
         <Text variant="bodyStrong">{buyer.displayName}</Text>
         <Text variant="caption" color="textMuted">
+          {describeBuyingPosition(buyer) || 'Position not given'}
+        </Text>
+        <Text variant="caption" color="textMuted">
           {joinDetails(
-            describeBuyer(buyer),
+            formatCount(buyer.pullOutCount, 'pull-out'),
             slot.isBuyerInterested && 'On your list',
           )}
         </Text>

@@ -10,7 +10,7 @@ import { PREVIEW_PORT } from './ports';
 
 /** Opens the app on a new device. A null account is signed out. */
 export type OpenApp = (
-  account: TestAccount | null,
+  account: Pick<TestAccount, 'token'> | null,
   path?: string,
   preparePage?: (page: Page) => Promise<unknown>,
 ) => Promise<Page>;

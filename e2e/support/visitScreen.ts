@@ -9,16 +9,20 @@ import type { ScreenVisit } from './screenCatalogue';
 
 let demoIds: Promise<Record<string, string>> | undefined;
 
+export async function resolveDemoPath(template: string): Promise<string> {
+  demoIds ??= loadDemoIds();
+  const ids = await demoIds;
+  return template.replace(/{(\w+)}/g, (_match, name: string) =>
+    z.string().parse(ids[name]),
+  );
+}
+
 export async function visitScreen(
   openApp: OpenApp,
   visit: ScreenVisit,
   preparePage?: (page: Page) => Promise<unknown>,
 ): Promise<Page> {
-  demoIds ??= loadDemoIds();
-  const ids = await demoIds;
-  const path = visit.path.replace(/{(\w+)}/g, (_match, name: string) =>
-    z.string().parse(ids[name]),
-  );
+  const path = await resolveDemoPath(visit.path);
   const page = await openApp(
     visit.login === null ? null : await signInToDemoAccount(visit.login),
     path,

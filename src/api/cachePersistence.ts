@@ -5,10 +5,10 @@ import { z } from 'zod';
 
 import { version } from '../../package.json';
 import type { AccountStorage } from '../services/AccountStorage';
-import { CACHE_LIFETIME_MS } from './queryClient';
 import { createOperationFilter, type OperationId } from './queryGroups';
 
 const MAX_STORED_PAGE_COUNT = 2;
+const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
 /** How many of each operation's most recent results are stored for offline use. */
 const STORED_RESULT_COUNTS = {
@@ -84,7 +84,7 @@ export function createPersistOptions(storage: AccountStorage) {
       key: 'queryCache',
       serialize: serializeBoundedCache,
     }),
-    maxAge: CACHE_LIFETIME_MS,
+    maxAge: MAX_CACHE_AGE_MS,
     buster: version,
     dehydrateOptions: {
       shouldDehydrateQuery: (query: Query) => query.state.data !== undefined,

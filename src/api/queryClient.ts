@@ -2,8 +2,6 @@ import { QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { isAccessError } from './errors';
 
-export const CACHE_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
-
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     queryCache: new QueryCache({
@@ -14,7 +12,8 @@ export function createQueryClient(): QueryClient {
       },
     }),
     defaultOptions: {
-      queries: { retry: false, gcTime: CACHE_LIFETIME_MS },
+      // Evicting a query from memory would also remove it from the offline cache.
+      queries: { retry: false, gcTime: Infinity },
       // The default mode would hold an offline write and send it later.
       mutations: { networkMode: 'always', gcTime: 0 },
     },

@@ -19,7 +19,7 @@ export function Gradient({ edge, height, color, opacities }: GradientProps) {
   const { width } = useWindowDimensions();
   const gradientId = useId();
   return (
-    <View style={[styles.gradient, { [edge]: 0 }]}>
+    <View style={[styles.gradient, styles[edge]]}>
       <Svg width={width} height={height} aria-hidden>
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
@@ -40,5 +40,7 @@ export function Gradient({ edge, height, color, opacities }: GradientProps) {
 }
 
 const styles = StyleSheet.create({
+  top: { top: 0 },
+  bottom: { bottom: 0 },
   gradient: { position: 'absolute', pointerEvents: 'none' },
 });

@@ -1,6 +1,7 @@
 export const PENCE_PER_POUND = 100;
 const PLAIN_AMOUNT_PATTERN = /^(\d+|\d{1,3}(?:[,\s]\d{3})+)(\.\d{1,2})?$/;
-const ABBREVIATED_AMOUNT_PATTERN = /^(\d+(?:\.\d{1,5})?)\s?([km])$/i;
+const ABBREVIATED_AMOUNT_PATTERN =
+  /^((?:\d+|\d{1,3},\d{3}(?=\s?k))(?:\.\d{1,5})?)\s?([km])$/i;
 
 export function formatNumber(value: number | string): string {
   return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
@@ -41,12 +42,14 @@ export function parsePrice(text: string): number | null {
   if (PLAIN_AMOUNT_PATTERN.test(amount)) {
     return Math.round(Number(amount.replace(/[,\s]/g, '')) * PENCE_PER_POUND);
   }
-  const [, digits, suffix] = ABBREVIATED_AMOUNT_PATTERN.exec(amount) ?? [];
+  const [, digits = '', suffix] = ABBREVIATED_AMOUNT_PATTERN.exec(amount) ?? [];
   if (!suffix) {
     return null;
   }
   const multiplier = suffix.toLowerCase() === 'k' ? 1000 : 1_000_000;
-  return Math.round(Number(digits) * multiplier * PENCE_PER_POUND);
+  return Math.round(
+    Number(digits.replace(',', '')) * multiplier * PENCE_PER_POUND,
+  );
 }
 
 function groupDigits(text: string): string {

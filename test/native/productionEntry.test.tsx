@@ -35,13 +35,6 @@ jest.mock('react-native-config', () => ({
 jest.mock('react-native-haptic-feedback', () => ({}));
 jest.mock('react-native-image-picker', () => ({}));
 jest.mock('react-native-keychain', () => ({ resetGenericPassword: jest.fn() }));
-jest.mock(
-  'react-native-safe-area-context',
-  () =>
-    jest.requireActual<{ default: object }>(
-      'react-native-safe-area-context/jest/mock',
-    ).default,
-);
 
 function loadRegisteredComponent() {
   const registerSpy = jest.spyOn(AppRegistry, 'registerComponent');

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,7 +11,7 @@ export function useBottomInset(): number {
 
 /** The padding that lets scrolled content clear the home indicator, the tab bar and a footer's overlap. */
 export function useScrollInset(): number {
-  const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const isInTab = useContext(TabBarLayoutContext) !== undefined;
   return (
     useBottomInset() + (isInTab ? TAB_BAR_HEIGHT + SPACING.sm : RADII.section)
   );

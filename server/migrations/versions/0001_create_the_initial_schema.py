@@ -959,3 +959,4 @@ def upgrade() -> None:
     )
     # Without this the planner expects many leasehold houses, and scans every listing to find them.
     op.execute("CREATE STATISTICS st_homes_type_tenure (mcv) ON type, tenure FROM homes")
+    op.execute("ALTER STATISTICS st_homes_type_tenure SET STATISTICS 1000")

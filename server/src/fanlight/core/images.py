@@ -83,7 +83,7 @@ def _flatten_image(image: Image.Image) -> Image.Image:
 
 def _convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Image:
     if not icc_profile:
-        return image.convert("RGB")
+        return image if image.mode == "RGB" else image.convert("RGB")
     try:
         transform = ImageCms.buildTransform(BytesIO(icc_profile), SRGB_PROFILE, image.mode, "RGB")
     except ImageCms.PyCMSError:
@@ -98,6 +98,8 @@ def _fit_size(image: Image.Image, edge: int) -> tuple[int, int]:
 
 
 def _shrink_image(image: Image.Image, edge: int) -> Image.Image:
+    if max(image.size) <= edge:
+        return image
     return image.resize(_fit_size(image, edge), Image.Resampling.BICUBIC, reducing_gap=1)
 
 

@@ -5,13 +5,12 @@ import type { PushService } from '../src/services/vendorServices';
 import { ListenerSet } from './ListenerSet';
 
 export class FakePush implements PushService {
-  isRefused = false;
   private readonly messages = new ListenerSet<LocalNotification>();
 
   onMessage = this.messages.subscribe;
 
   register(): Promise<string | null> {
-    return Promise.resolve(this.isRefused ? null : `fake-push-${nanoid()}`);
+    return Promise.resolve(`fake-push-${nanoid()}`);
   }
 
   triggerForSaleMessage(link = 'fanlight://saved'): void {

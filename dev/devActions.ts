@@ -16,7 +16,7 @@ export interface DevAction {
   runAction: () => string | Promise<string>;
 }
 
-export type DevServices = Services & { billing: FakeBilling; push: FakePush };
+type DevServices = Services & { billing: FakeBilling; push: FakePush };
 
 const BILLING_OUTCOMES = [
   'purchased',

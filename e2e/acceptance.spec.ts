@@ -216,6 +216,7 @@ test('10. an agent has seller rights until the owner revokes them', async ({
   await expectText(ownerPage, 'Awaiting reply');
   const agentPage = await openApp(agent, '/my-homes');
   await pressButton(agentPage, 'Accept');
+  await confirmSheet(agentPage, 'Accept');
 
   await pressButton(agentPage, /^Manage 14 Alder Road/);
   await pressButton(agentPage, 'Edit');

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -14,14 +15,24 @@ import { SessionProvider, useSession } from './contexts/SessionContext';
 import { ThemeProvider } from './contexts/ThemeContext';
 import { SignedInRoot } from './navigation/SignedInRoot';
 import { SignedOutRoot } from './navigation/SignedOutRoot';
+import { usePendingLink, type PendingLink } from './navigation/usePendingLink';
 import type { Services } from './services/services';
 
-function SessionRoot() {
+function SessionRoot({ pendingLink }: { pendingLink: PendingLink }) {
   const { token } = useSession();
-  return token === null ? <SignedOutRoot /> : <SignedInRoot token={token} />;
+  useEffect(
+    () => (token === null ? pendingLink.captureLinks() : undefined),
+    [pendingLink, token],
+  );
+  return token === null ? (
+    <SignedOutRoot />
+  ) : (
+    <SignedInRoot token={token} pendingLink={pendingLink} />
+  );
 }
 
 export function App({ services }: { services: Services }) {
+  const pendingLink = usePendingLink();
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -32,7 +43,7 @@ export function App({ services }: { services: Services }) {
                 <ConnectivityProvider>
                   <ToastHost>
                     <SessionProvider>
-                      <SessionRoot />
+                      <SessionRoot pendingLink={pendingLink} />
                     </SessionProvider>
                   </ToastHost>
                 </ConnectivityProvider>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { launchApp, pressButton, server } from './support/appHarness';
 import { buildSchedule, buildSlot } from './support/factories';
@@ -48,4 +48,22 @@ test('early viewings show when booking opens, in UK time', async () => {
   expect(
     await screen.findByText('Booking opens Fri 9 Jul, 00:30'),
   ).toBeOnTheScreen();
+});
+
+test("the previous day's times cannot be booked while another day loads", async () => {
+  const days = ['2027-07-10', '2027-07-11'].map(date => ({
+    date,
+    openCount: 1,
+    bookedCount: 0,
+  }));
+  server.setHandler(SCHEDULE_ROUTE, () =>
+    buildSchedule({ days, slots: [buildSlot('10:00')] }),
+  );
+  launchApp('homes/home-1/book');
+
+  fireEvent.press(
+    await screen.findByRole('radio', { name: /^Sunday 11 July/ }),
+  );
+
+  expect(screen.queryByRole('button', { name: 'Book 10:00' })).toBeNull();
 });

@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { PickedFile } from '../src/services/deviceServices';
@@ -10,6 +11,7 @@ import {
   restartApp,
   serveHome,
   server,
+  waitForConnection,
 } from './support/appHarness';
 
 function buildFile(sizeBytes: number): PickedFile {
@@ -76,7 +78,7 @@ test('an ambiguous price gets a message', async () => {
   await pressButton('Save changes');
 
   expect(
-    await screen.findByText('Enter an amount in pounds, like 250,000 or 250k.'),
+    await screen.findByText('Enter an amount in pounds, like 250,000.'),
   ).toBeOnTheScreen();
 });
 
@@ -106,4 +108,35 @@ test('a denied permission offers the system settings', async () => {
   expect(device.services.photoPicker.openSystemSettings).toHaveBeenCalledTimes(
     1,
   );
+});
+
+test("another seller's change to an untouched field keeps the typed one", async () => {
+  const home = serveHome();
+  launchApp(`homes/${home.id}/edit/address`);
+  await fillField('Town or city', 'Frome');
+  await waitForConnection();
+
+  home.addressLine = '16 Alder Road';
+  focusManager.onFocus();
+
+  await screen.findByDisplayValue('16 Alder Road');
+  expect(screen.getByLabelText('Town or city')).toHaveDisplayValue('Frome');
+});
+
+test('a failed photo can still be retried after leaving its step', async () => {
+  device.services.photoPicker.pickPhotos.mockResolvedValue({
+    status: 'picked',
+    files: [buildFile(10 * 1024 * 1024 + 1)],
+  });
+  launchApp(`new-home?homeId=${serveHome({ status: 'draft' }).id}`);
+  await pressButton('Add photos');
+  await pressAndDismissSheet('Choose from library');
+
+  await pressButton('Continue');
+  await screen.findByText('Keep the paperwork ready');
+  await pressButton('Back');
+
+  expect(
+    await screen.findByRole('button', { name: 'Retry' }),
+  ).toBeOnTheScreen();
 });

@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   fillField,
   launchApp,
   pressButton,
   serveHome,
+  server,
 } from './support/appHarness';
 
 test('absent key facts read "Ask the seller"', async () => {
@@ -48,4 +49,19 @@ test('closing a sheet with typed text asks first', async () => {
   await pressButton('Close');
 
   expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
+});
+
+test('two quick choices of buying position are both saved', async () => {
+  launchApp(`homes/${serveHome({ allowedActions: ['make_offer'] }).id}`);
+  await pressButton('Make offer');
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Cash buyer' }));
+  fireEvent.press(screen.getByRole('radio', { name: 'First-time buyer' }));
+
+  await waitFor(() =>
+    expect(server.listRequestBodies('PATCH /me')).toEqual([
+      { funding: 'cash' },
+      { chainPosition: 'first_time_buyer' },
+    ]),
+  );
 });

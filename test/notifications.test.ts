@@ -6,6 +6,7 @@ import type { NotificationEvent } from '../src/api/generated/types.gen';
 import {
   device,
   launchApp,
+  pressButton,
   serveHome,
   server,
   waitForConnection,
@@ -96,3 +97,14 @@ test.each([
     );
   },
 );
+
+test('tapping a notification closes an open sheet', async () => {
+  launchApp();
+  await pressButton('Filters');
+
+  device.taps.emitValue('fanlight://help');
+
+  await waitFor(() =>
+    expect(screen.queryAllByText('Market status')).toHaveLength(0),
+  );
+});

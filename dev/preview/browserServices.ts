@@ -51,8 +51,8 @@ export const browserServices: DeviceServices = {
       window.open(url, '_blank');
       return Promise.resolve();
     },
-    clearDownloads: () => Promise.resolve(),
   },
+  fileCache: { clearFiles: () => Promise.resolve() },
   DateTimePicker: BrowserDateTimePicker,
   notifications: browserNotifications,
   haptics: { triggerFeedback: () => undefined },

@@ -47,4 +47,5 @@ export async function waitForContent(page: Page): Promise<void> {
   await expect(
     page.getByRole('progressbar', { name: 'Loading', exact: true }),
   ).toHaveCount(0);
+  await page.evaluate(() => document.fonts.ready.then(() => undefined));
 }

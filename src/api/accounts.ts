@@ -25,6 +25,7 @@ export function useUpdateAccount() {
   return useApiMutation(
     {
       ...updateAccountMutation(),
+      scope: { id: 'account' },
       onSuccess: account =>
         queryClient.setQueryData(getAccountQueryKey(), account),
     },

@@ -1,8 +1,4 @@
-import {
-  keepPreviousData,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
   createHomeMutation,
@@ -17,6 +13,7 @@ import {
 import type { Home, ListSellerHomesData } from './generated/types.gen';
 import { usePagedQuery } from './paging';
 import { ALL_GROUPS } from './queryGroups';
+import { keepPreviousDataOnline } from './queryStatus';
 import { useApiMutation } from './useApiMutation';
 
 function useStoreHome() {
@@ -36,7 +33,7 @@ export function useSellerHomes(query: ListSellerHomesData['query'] = {}) {
   return usePagedQuery(
     {
       ...listSellerHomesInfiniteOptions({ query }),
-      placeholderData: keepPreviousData,
+      placeholderData: keepPreviousDataOnline,
     },
     {},
   );

@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import {
   createOwnerUpdateMutation,
@@ -10,6 +10,7 @@ import {
 } from './generated/@tanstack/react-query.gen';
 import type { InterestFilter } from './generated/types.gen';
 import { usePagedQuery } from './paging';
+import { keepPreviousDataOnline } from './queryStatus';
 import { useApiMutation } from './useApiMutation';
 
 export function useInterests(homeId: string, filter: InterestFilter) {
@@ -17,7 +18,7 @@ export function useInterests(homeId: string, filter: InterestFilter) {
   return usePagedQuery(
     {
       ...listInterestsInfiniteOptions(request),
-      placeholderData: keepPreviousData,
+      placeholderData: keepPreviousDataOnline,
     },
     request,
   );

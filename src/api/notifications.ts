@@ -30,6 +30,7 @@ export function useUpdateNotificationPreference() {
   return useApiMutation(
     {
       ...updateNotificationPreferenceMutation(),
+      scope: { id: 'notificationPreferences' },
       onSuccess: () => invalidateGroups(queryClient, ['account']),
     },
     [],

@@ -1,8 +1,8 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { onlineManager, type UseQueryResult } from '@tanstack/react-query';
 
 export type QueryStatus = Pick<
   UseQueryResult<unknown, unknown>,
-  'error' | 'isFetching' | 'isRefetchError' | 'dataUpdatedAt'
+  'error' | 'isFetching' | 'dataUpdatedAt'
 > & { refetch: () => Promise<unknown> };
 
 /** Treats queries that load together as one, so that Retry and pull to refresh cover them all. */
@@ -10,8 +10,14 @@ export function combineQueries(...queries: QueryStatus[]): QueryStatus {
   return {
     error: queries.find(query => query.error)?.error ?? null,
     isFetching: queries.some(query => query.isFetching),
-    isRefetchError: queries.some(query => query.isRefetchError),
-    dataUpdatedAt: Math.min(...queries.map(query => query.dataUpdatedAt)),
+    dataUpdatedAt: queries[0]?.dataUpdatedAt ?? 0,
     refetch: () => Promise.all(queries.map(query => query.refetch())),
   };
+}
+
+/** Offline, the previous filter's rows would stay on screen as if they were the new filter's. */
+export function keepPreviousDataOnline<Data>(
+  previousData: Data | undefined,
+): Data | undefined {
+  return onlineManager.isOnline() ? previousData : undefined;
 }

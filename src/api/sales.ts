@@ -19,6 +19,7 @@ export function useSetSaleStep() {
   return useApiMutation(
     {
       ...setSaleStepMutation(),
+      scope: { id: 'saleSteps' },
       onSuccess: sale =>
         queryClient.setQueryData(
           getSaleQueryKey({ path: { saleId: sale.id } }),

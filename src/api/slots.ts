@@ -10,6 +10,7 @@ import {
 import { createSlotSeries } from './generated/sdk.gen';
 import type { SeriesRequest } from './generated/types.gen';
 import type { QueryGroup } from './queryGroups';
+import { keepPreviousDataOnline } from './queryStatus';
 import { useApiMutation } from './useApiMutation';
 
 const SLOT_GROUPS: QueryGroup[] = ['viewings', 'homes', 'browse'];
@@ -18,7 +19,7 @@ const SLOT_GROUPS: QueryGroup[] = ['viewings', 'homes', 'browse'];
 export function useSchedule(homeId: string, date?: string) {
   return useQuery({
     ...getScheduleOptions({ path: { homeId }, query: { date } }),
-    placeholderData: keepPreviousData,
+    placeholderData: keepPreviousDataOnline,
   });
 }
 

@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import {
   getThreadOptions,
@@ -8,6 +8,7 @@ import {
 } from './generated/@tanstack/react-query.gen';
 import type { ThreadFilter } from './generated/types.gen';
 import { usePagedQuery } from './paging';
+import { keepPreviousDataOnline } from './queryStatus';
 import { useApiMutation } from './useApiMutation';
 
 const MESSAGE_PAGE_SIZE = 50;
@@ -20,7 +21,7 @@ export function useThreads(filter: ThreadFilter) {
   return usePagedQuery(
     {
       ...listThreadsInfiniteOptions({ query: { filter } }),
-      placeholderData: keepPreviousData,
+      placeholderData: keepPreviousDataOnline,
     },
     {},
   );

@@ -10,11 +10,12 @@ export interface UploadRequest {
   /** The same on every attempt, so that a retry after a lost response adds no duplicate. */
   clientId: string;
   onProgress: (fraction: number) => void;
+  signal?: AbortSignal;
 }
 
 /** The generated multipart serializer would turn React Native's file part into JSON. */
 export function createUploadOptions(
-  { file, clientId, onProgress }: UploadRequest,
+  { file, clientId, onProgress, signal }: UploadRequest,
   fields: Record<string, string>,
 ) {
   const form = new FormData();
@@ -29,6 +30,7 @@ export function createUploadOptions(
     // Without this header, axios on Android sends the form URL-encoded.
     headers: { 'Content-Type': 'multipart/form-data' },
     timeout: UPLOAD_TIMEOUT_MS,
+    signal,
     onUploadProgress: (event: AxiosProgressEvent) =>
       onProgress(event.progress ?? 0),
   };

@@ -13,8 +13,9 @@ export interface MutationState {
 }
 
 /**
- * A mutation that ignores `mutate` while one is in flight, and then refreshes `groups`.
- * A failure refreshes them too, because a refusal usually means that the screen is stale.
+ * A mutation that refreshes `groups` afterwards, also on failure, because a refusal usually
+ * means that the screen is stale. While one call is in flight another is ignored, unless
+ * `options.scope` is set, which queues it.
  */
 export function useApiMutation<Data, Failure, Variables>(
   options: UseMutationOptions<Data, Failure, Variables>,
@@ -33,7 +34,7 @@ export function useApiMutation<Data, Failure, Variables>(
   });
 
   const mutate: typeof mutation.mutate = (...mutateArguments) => {
-    if (!isInFlight.current) {
+    if (!isInFlight.current || options.scope) {
       isInFlight.current = true;
       mutation.mutate(...mutateArguments);
     }

@@ -82,6 +82,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   compact: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.lg },
-  grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.md },
+  grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 7 },
   hidden: { opacity: 0 },
 });

@@ -1,8 +1,9 @@
-import { Children, type PropsWithChildren } from 'react';
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { SPACING, type SpacingName } from '../constants/theme';
 import { useTheme } from '../contexts/ThemeContext';
+import { useHasLargeText } from './accessibility';
 
 interface StackProps extends ViewProps {
   gap?: SpacingName;
@@ -46,6 +47,27 @@ export function Row({
       style={[styles.row, wrap && styles.wrap, style]}
       {...props}
     />
+  );
+}
+
+/** Text with something beside it, or below it when large text would leave the text no room. */
+export function SplitRow({
+  trailing,
+  children,
+}: PropsWithChildren<{ trailing: ReactNode }>) {
+  if (useHasLargeText()) {
+    return (
+      <Stack gap="sm">
+        <Stack>{children}</Stack>
+        {trailing ? <Row>{trailing}</Row> : null}
+      </Stack>
+    );
+  }
+  return (
+    <Row>
+      <Stack grow>{children}</Stack>
+      {trailing}
+    </Row>
   );
 }
 

@@ -5,7 +5,7 @@ import { CONTROL_HEIGHT, type Tone } from '../constants/theme';
 import { createStylesHook } from '../contexts/ThemeContext';
 import { Icon, type IconName } from './Icon';
 import { IconCircle } from './IconCircle';
-import { Row, Stack } from './Layout';
+import { Row, SplitRow, Stack } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -48,22 +48,26 @@ export function ListRow({
         justify="center"
         style={[styles.body, hasDivider && styles.divided]}
       >
-        <Row>
-          <Stack grow>
-            <Text
-              variant="bodyStrong"
-              color={tone === 'error' && onPress ? 'onErrorContainer' : 'text'}
-            >
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="caption" color="textMuted">
-                {subtitle}
+        <SplitRow trailing={trailing}>
+          <Row>
+            <Stack grow>
+              <Text
+                variant="bodyStrong"
+                color={
+                  tone === 'error' && onPress ? 'onErrorContainer' : 'text'
+                }
+              >
+                {title}
               </Text>
-            ) : null}
-          </Stack>
-          {trailing === undefined ? chevron : trailing}
-        </Row>
+              {subtitle ? (
+                <Text variant="caption" color="textMuted">
+                  {subtitle}
+                </Text>
+              ) : null}
+            </Stack>
+            {trailing === undefined && chevron}
+          </Row>
+        </SplitRow>
         {children}
       </Stack>
     </Row>

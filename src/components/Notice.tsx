@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { getErrorMessage } from '../api/errors';
 import { TONES, type Tone } from '../constants/theme';
+import { useAnnouncement } from './accessibility';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Layout';
 import { Panel } from './Section';
@@ -26,12 +27,9 @@ export function Notice({
   isAlert,
 }: NoticeProps) {
   const { foreground } = TONES[tone];
+  useAnnouncement(isAlert ? [title, message].join(' ') : undefined);
   return (
-    <Panel
-      tone={tone}
-      role={isAlert ? 'alert' : undefined}
-      aria-live={isAlert ? 'polite' : undefined}
-    >
+    <Panel tone={tone} role={isAlert ? 'alert' : undefined}>
       <Row gap="md">
         <Icon
           name={icon}

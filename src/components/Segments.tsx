@@ -1,5 +1,6 @@
 import { SPACING, TOUCH_TARGET_SIZE } from '../constants/theme';
 import { createStylesHook } from '../contexts/ThemeContext';
+import { TAB_ROLE } from './accessibility';
 import { CountBadge } from './CountBadge';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -24,7 +25,7 @@ export function Segments<const Value extends string>({
         return (
           <Touchable
             key={segment.value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => onChange(segment.value)}
             style={[styles.segment, isSelected && styles.selected]}

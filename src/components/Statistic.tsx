@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { RADII, SPACING } from '../constants/theme';
+import { RADII } from '../constants/theme';
 import { createStylesHook } from '../contexts/ThemeContext';
 import { Icon, type IconName } from './Icon';
 import { Text, type TextProps } from './Text';
@@ -43,7 +43,7 @@ const useStyles = createStylesHook(colors => ({
   },
   boxed: {
     paddingVertical: 10,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: 1,
     borderRadius: RADII.panel,
     backgroundColor: colors.surfaceMuted,
   },

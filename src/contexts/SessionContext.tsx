@@ -54,7 +54,7 @@ async function clearSession(
   state.accountStorage.close();
   await Promise.all([
     services.tokenStore.clearToken(),
-    services.documentViewer.clearDownloads(),
+    services.fileCache.clearFiles(),
     services.notifications.clearNotifications(),
   ]);
   return loadSessionState(services, null);

@@ -31,7 +31,7 @@ export function useHasPlus(): boolean {
 /** Refreshes the cache when Fanlight Plus starts, and empties it when Plus ends. */
 export function usePlusCacheSync(): void {
   const queryClient = useQueryClient();
-  const { documentViewer } = useServices();
+  const { fileCache } = useServices();
   const hasPlus = useHasPlus();
   const [hadPlus, setHadPlus] = useStoredState('hadPlus', booleanSchema);
 
@@ -45,9 +45,9 @@ export function usePlusCacheSync(): void {
         predicate: query =>
           !partialMatchKey(query.queryKey, getAccountQueryKey()),
       });
-      void documentViewer.clearDownloads();
+      void fileCache.clearFiles();
     } else if (hadPlus === false) {
       void invalidateGroups(queryClient, ALL_GROUPS);
     }
-  }, [documentViewer, hadPlus, hasPlus, queryClient, setHadPlus]);
+  }, [fileCache, hadPlus, hasPlus, queryClient, setHadPlus]);
 }

@@ -9,10 +9,12 @@ import { Screen } from '../components/screen/Screen';
 import { QueryPlaceholder } from '../components/states/QueryPlaceholder';
 import { AccountContext } from '../contexts/AccountContext';
 import { ChatProvider } from '../contexts/ChatContext';
+import { PhotoUploadsProvider } from '../contexts/PhotoUploadsContext';
 import { useSession } from '../contexts/SessionContext';
 import { signedInLinking } from './linking';
 import { NavigationRoot, RootStack } from './NavigationRoot';
 import { SignedInStack } from './SignedInStack';
+import type { PendingLink } from './usePendingLink';
 
 /** The account is normally cached. This screen shows only when a launch finds no cache. */
 function AccountLoadingScreen() {
@@ -25,7 +27,16 @@ function AccountLoadingScreen() {
   );
 }
 
-function AccountRoot({ token }: { token: string }) {
+interface SignedInRootProps {
+  token: string;
+  pendingLink: PendingLink;
+}
+
+function AccountRoot({ token, pendingLink }: SignedInRootProps) {
+  const linking = useMemo(
+    () => ({ ...signedInLinking, getInitialURL: pendingLink.takeLink }),
+    [pendingLink],
+  );
   const { data: account } = useAccountQuery();
   if (useIsRestoring()) {
     return null;
@@ -45,15 +56,17 @@ function AccountRoot({ token }: { token: string }) {
   return (
     <AccountContext value={account}>
       <ChatProvider token={token}>
-        <NavigationRoot linking={signedInLinking}>
-          <SignedInStack />
-        </NavigationRoot>
+        <PhotoUploadsProvider>
+          <NavigationRoot linking={linking}>
+            <SignedInStack />
+          </NavigationRoot>
+        </PhotoUploadsProvider>
       </ChatProvider>
     </AccountContext>
   );
 }
 
-export function SignedInRoot({ token }: { token: string }) {
+export function SignedInRoot(props: SignedInRootProps) {
   const { queryClient, accountStorage } = useSession();
   const persistOptions = useMemo(
     () => createPersistOptions(accountStorage),
@@ -64,7 +77,7 @@ export function SignedInRoot({ token }: { token: string }) {
       client={queryClient}
       persistOptions={persistOptions}
     >
-      <AccountRoot token={token} />
+      <AccountRoot {...props} />
     </PersistQueryClientProvider>
   );
 }

@@ -1,3 +1,5 @@
+import { Fragment, type ReactElement } from 'react';
+
 import { LocationSearchScreen } from '../screens/browse/LocationSearchScreen';
 import { EditListingScreen } from '../screens/editor/EditListingScreen';
 import { EditSectionScreen } from '../screens/editor/EditSectionScreen';
@@ -35,9 +37,26 @@ import { ViewingScreen } from '../screens/viewings/ViewingScreen';
 import { RootStack } from './NavigationRoot';
 import { TabNavigator } from './TabNavigator';
 
+/** A link to the screen that is already open replaces its parameters, and must also reset its state. */
+function renderKeyedScreen({
+  route,
+  children,
+}: {
+  route: { params?: object };
+  children: ReactElement;
+}) {
+  const ids = Object.entries(route.params ?? {}).filter(([name]) =>
+    name.endsWith('Id'),
+  );
+  return <Fragment key={JSON.stringify(ids)}>{children}</Fragment>;
+}
+
 export function SignedInStack() {
   return (
-    <RootStack.Navigator screenOptions={{ headerShown: false }}>
+    <RootStack.Navigator
+      screenLayout={renderKeyedScreen}
+      screenOptions={{ headerShown: false }}
+    >
       <RootStack.Screen name="Tabs" component={TabNavigator} />
       <RootStack.Screen name="Article" component={ArticleScreen} />
       <RootStack.Screen
@@ -45,11 +64,7 @@ export function SignedInStack() {
         component={LocationSearchScreen}
         options={{ animation: 'fade' }}
       />
-      <RootStack.Screen
-        name="HomeDetail"
-        component={HomeDetailScreen}
-        getId={({ params }) => params.homeId}
-      />
+      <RootStack.Screen name="HomeDetail" component={HomeDetailScreen} />
       <RootStack.Screen
         name="Gallery"
         component={GalleryScreen}
@@ -64,21 +79,13 @@ export function SignedInStack() {
       <RootStack.Screen name="NewHome" component={NewHomeScreen} />
       <RootStack.Screen name="EditListing" component={EditListingScreen} />
       <RootStack.Screen name="EditSection" component={EditSectionScreen} />
-      <RootStack.Screen
-        name="ManageHome"
-        component={ManageHomeScreen}
-        getId={({ params }) => params.homeId}
-      />
+      <RootStack.Screen name="ManageHome" component={ManageHomeScreen} />
       <RootStack.Screen name="Agent" component={AgentScreen} />
       <RootStack.Screen
         name="InterestedBuyers"
         component={InterestedBuyersScreen}
       />
-      <RootStack.Screen
-        name="Schedule"
-        component={ScheduleScreen}
-        getId={({ params }) => params.homeId}
-      />
+      <RootStack.Screen name="Schedule" component={ScheduleScreen} />
       <RootStack.Screen name="AddSlots" component={AddSlotsScreen} />
       <RootStack.Screen
         name="SellerViewings"
@@ -87,21 +94,13 @@ export function SignedInStack() {
       <RootStack.Screen name="BookViewing" component={BookViewingScreen} />
       <RootStack.Screen name="MyViewings" component={MyViewingsScreen} />
       <RootStack.Screen name="Viewing" component={ViewingScreen} />
-      <RootStack.Screen
-        name="FeedbackForm"
-        component={FeedbackFormScreen}
-        getId={({ params }) => params.slotId}
-      />
+      <RootStack.Screen name="FeedbackForm" component={FeedbackFormScreen} />
       <RootStack.Screen name="FeedbackList" component={FeedbackListScreen} />
       <RootStack.Screen name="HomeOffers" component={HomeOffersScreen} />
       <RootStack.Screen name="CompareOffers" component={CompareOffersScreen} />
       <RootStack.Screen name="Offer" component={OfferScreen} />
       <RootStack.Screen name="Sale" component={SaleScreen} />
-      <RootStack.Screen
-        name="Conversation"
-        component={ConversationScreen}
-        getId={({ params }) => params.threadId}
-      />
+      <RootStack.Screen name="Conversation" component={ConversationScreen} />
       <RootStack.Screen name="PublicProfile" component={PublicProfileScreen} />
       <RootStack.Screen name="Saved" component={SavedScreen} />
       <RootStack.Screen name="CompareHomes" component={CompareHomesScreen} />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useAccountCounts } from '../api/accounts';
 import type { AccountCounts } from '../api/generated/types.gen';
+import { TAB_ROLE } from '../components/accessibility';
 import { CountBadge } from '../components/CountBadge';
 import { Gradient } from '../components/Gradient';
 import { Icon, type IconName } from '../components/Icon';
@@ -85,7 +86,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
             return (
               <Touchable
                 key={name}
-                role="tab"
+                role={TAB_ROLE}
                 aria-label={badgeCount ? `${label}, ${badgeCount} new` : label}
                 aria-selected={isSelected}
                 onPress={() => selectTab(name, index)}

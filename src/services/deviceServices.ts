@@ -52,8 +52,11 @@ export interface DocumentPicker {
 export interface DocumentViewer {
   /** Downloads the PDF at `url` and opens it in the system viewer. */
   openPdf(url: string, title: string): Promise<void>;
-  /** Deletes every downloaded copy. */
-  clearDownloads(): Promise<void>;
+}
+
+export interface FileCache {
+  /** Deletes downloaded documents, copies of picked files and cached photos. */
+  clearFiles(): Promise<void>;
 }
 
 export interface DateTimePickerProps {

@@ -3,6 +3,7 @@ import type {
   DateTimePicker,
   DocumentPicker,
   DocumentViewer,
+  FileCache,
   Haptics,
   KeyValueStorage,
   LocalNotifications,
@@ -18,6 +19,7 @@ export interface DeviceServices {
   photoPicker: PhotoPicker;
   documentPicker: DocumentPicker;
   documentViewer: DocumentViewer;
+  fileCache: FileCache;
   DateTimePicker: DateTimePicker;
   notifications: LocalNotifications;
   haptics: Haptics;

@@ -2,7 +2,7 @@
 // time from its text and never convert between time zones.
 import { addDays, differenceInCalendarDays, format, parseISO } from 'date-fns';
 
-export const DATE_FORMATS = {
+const DATE_FORMATS = {
   iso: 'yyyy-MM-dd',
   dayMonth: 'd MMM',
   shortDay: 'EEE d MMM',

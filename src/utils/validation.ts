@@ -48,7 +48,7 @@ export function createPriceSchema(penceSchema: z.ZodInt) {
   return z
     .string()
     .transform(parsePrice)
-    .pipe(z.number('Enter an amount in pounds, like 250,000 or 250k.'))
+    .pipe(z.number('Enter an amount in pounds, like 250,000.'))
     .refine(
       pence => penceSchema.safeParse(pence).success,
       `Enter an amount from ${range}.`,

@@ -1,4 +1,4 @@
-import { downloadFile, exists, unlink } from '@dr.pogodin/react-native-fs';
+import { downloadFile } from '@dr.pogodin/react-native-fs';
 import { viewDocument } from '@react-native-documents/viewer';
 
 import { documentViewer } from '../../src/services/native/documentViewer';
@@ -6,9 +6,7 @@ import { documentViewer } from '../../src/services/native/documentViewer';
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
   downloadFile: jest.fn(),
-  exists: jest.fn(),
   mkdir: jest.fn(),
-  unlink: jest.fn(),
 }));
 jest.mock('@react-native-documents/viewer', () => ({
   viewDocument: jest.fn(),
@@ -92,23 +90,5 @@ describe('openPdf', () => {
     await expect(documentViewer.openPdf(PDF_URL, 'EPC')).rejects.toThrow(
       'No Activity found',
     );
-  });
-});
-
-describe('clearDownloads', () => {
-  test('deletes the download directory', async () => {
-    jest.mocked(exists).mockResolvedValue(true);
-
-    await documentViewer.clearDownloads();
-
-    expect(unlink).toHaveBeenCalledWith('/cache/documents');
-  });
-
-  test('deletes nothing before the first download', async () => {
-    jest.mocked(exists).mockResolvedValue(false);
-
-    await documentViewer.clearDownloads();
-
-    expect(unlink).not.toHaveBeenCalled();
   });
 });

@@ -5,7 +5,6 @@ import { AppRegistry } from 'react-native';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
-  exists: () => Promise.resolve(false),
 }));
 jest.mock('@notifee/react-native', () => ({
   __esModule: true,

@@ -41,7 +41,8 @@ export function createFakeDevice(apiUrl: string) {
       openSystemSettings: jest.fn(),
     },
     documentPicker: { pickPdf: jest.fn<Promise<PickedFile | null>, []>() },
-    documentViewer: { openPdf: jest.fn(), clearDownloads: jest.fn() },
+    documentViewer: { openPdf: jest.fn() },
+    fileCache: { clearFiles: jest.fn() },
     notifications: {
       requestPermission: jest.fn(() => Promise.resolve(true)),
       showNotification: jest.fn(),

@@ -5,7 +5,7 @@ import type { AccountStorage } from '../../services/AccountStorage';
 import { zErrorCode, zMessageError } from '../generated/zod.gen';
 import type { ChatSocket } from './connection';
 
-export const ACK_TIMEOUT_MS = 10_000;
+const ACK_TIMEOUT_MS = 10_000;
 export const OUTBOX_STORAGE_KEY = 'outbox';
 
 export const outboxSchema = z.array(

@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  grow: { flexGrow: 1, paddingHorizontal: 6 },
+  grow: { flexGrow: 1, paddingHorizontal: 3 },
   scroller: { flexGrow: 0, marginHorizontal: -SPACING.lg },
   scrollerContent: {
     gap: SPACING.sm,

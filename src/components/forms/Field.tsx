@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 
+import { useAnnouncement } from '../accessibility';
 import { Row, Stack } from '../Layout';
 import { Text } from '../Text';
 
@@ -19,6 +20,7 @@ export function Field({
   children,
 }: PropsWithChildren<FieldProps>) {
   const note = error ?? hint;
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Stack gap="sm">
       <Text variant="bodyStrong">{label}</Text>

@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import { z } from 'zod';
 
 import { SPACING } from '../../constants/theme';
@@ -21,6 +22,11 @@ export function Stepper({
   value,
   onChange,
 }: StepperProps) {
+  function changeValue(nextValue: number) {
+    AccessibilityInfo.announceForAccessibility(`${label}: ${nextValue}`);
+    onChange(nextValue);
+  }
+
   return (
     <Row>
       <Text grow variant="bodyStrong">
@@ -30,12 +36,12 @@ export function Stepper({
         icon="minus"
         label={`Fewer ${label.toLowerCase()}`}
         isDisabled={value === range.minValue}
-        onPress={() => onChange(value - step)}
+        onPress={() => changeValue(value - step)}
       />
       <Text
         variant="heading"
         align="center"
-        aria-live="polite"
+
         style={{ minWidth: SPACING.xxl }}
       >
         {value}
@@ -44,7 +50,7 @@ export function Stepper({
         icon="plus"
         label={`More ${label.toLowerCase()}`}
         isDisabled={value === range.maxValue}
-        onPress={() => onChange(value + step)}
+        onPress={() => changeValue(value + step)}
       />
     </Row>
   );

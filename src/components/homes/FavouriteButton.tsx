@@ -10,10 +10,11 @@ export function FavouriteButton({
   isFavourite: boolean;
 }) {
   const { showError } = useToasts();
-  const setFavourite = useSetFavourite();
+  const setFavouriteMutation = useSetFavourite();
   const isShownAsFavourite =
-    setFavourite.isPending && setFavourite.variables.homeId === homeId
-      ? setFavourite.variables.isFavourite
+    setFavouriteMutation.isPending &&
+    setFavouriteMutation.variables.homeId === homeId
+      ? setFavouriteMutation.variables.isFavourite
       : isFavourite;
   return (
     <IconButton
@@ -21,7 +22,7 @@ export function FavouriteButton({
       icon={isShownAsFavourite ? 'heart' : 'heart-outline'}
       label={isShownAsFavourite ? 'Remove from saved homes' : 'Save home'}
       onPress={() =>
-        setFavourite.mutate(
+        setFavouriteMutation.mutate(
           { homeId, isFavourite: !isFavourite },
           { onError: showError },
         )

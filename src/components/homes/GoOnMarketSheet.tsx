@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { z } from 'zod';
 
 import type { Home } from '../../api/generated/types.gen';
@@ -8,6 +8,8 @@ import { useSetHomeStatus } from '../../api/homes';
 import { useInterests } from '../../api/interests';
 import { usePagedItems } from '../../api/paging';
 import { useSheets } from '../../contexts/SheetContext';
+import { useStoredState } from '../../contexts/useStoredState';
+import type { ListingSection } from '../../navigation/routes';
 import { formatAmount } from '../../utils/money';
 import { formatCount } from '../../utils/text';
 import { createPriceSchema, useSchemaForm } from '../../utils/validation';
@@ -28,6 +30,11 @@ const AVATAR_COUNT = 3;
 
 const formSchema = z.object({
   askingPrice: createPriceSchema(zStatusChange.shape.askingPrice.unwrap()),
+});
+
+const draftSchema = z.object({
+  askingPrice: z.string(),
+  hasEarlyViewings: z.boolean(),
 });
 
 function InterestedAvatars({ home }: { home: Home }) {
@@ -55,23 +62,40 @@ function InterestedAvatars({ home }: { home: Home }) {
 export function GoOnMarketSheet({ home }: { home: Home }) {
   const navigation = useNavigation();
   const { runAfterClosing } = useSheets();
-  const setStatus = useSetHomeStatus();
-  const completion = useSheetCompletion('Your home is on the market');
+  const setHomeStatusMutation = useSetHomeStatus();
+  const successOptions = useSheetCompletion('Your home is on the market');
+  const [draft, setDraft] = useStoredState(
+    `goOnMarket:${home.id}`,
+    draftSchema,
+  );
+  const savedPrice =
+    home.askingPrice === null ? '' : formatAmount(home.askingPrice);
   const form = useSchemaForm(formSchema, {
-    askingPrice:
-      home.askingPrice === null ? '' : formatAmount(home.askingPrice),
+    askingPrice: draft?.askingPrice ?? savedPrice,
   });
-  const [hasEarlyViewings, setHasEarlyViewings] = useState(false);
+  const [hasEarlyViewings, setHasEarlyViewings] = useState(
+    draft?.hasEarlyViewings ?? false,
+  );
+  // The draft only carries the form across a visit to the editor.
+  useEffect(() => setDraft(null), [setDraft]);
+
+  function openEditor(section: ListingSection) {
+    setDraft({ ...form.getValues(), hasEarlyViewings });
+    runAfterClosing(() =>
+      navigation.navigate('EditSection', { homeId: home.id, section }),
+    );
+  }
+
   const hasInterests = home.interestCount > 0;
   const missingItems = home.checklist.filter(item => !item.isComplete);
 
   const submitForm = form.handleSubmit(({ askingPrice }) =>
-    setStatus.mutate(
+    setHomeStatusMutation.mutate(
       {
         path: { homeId: home.id },
         body: { status: 'on_market', askingPrice, hasEarlyViewings },
       },
-      completion,
+      successOptions,
     ),
   );
 
@@ -79,7 +103,7 @@ export function GoOnMarketSheet({ home }: { home: Home }) {
     <ConfirmSheet
       confirmLabel="Put on the market"
       cancelLabel="Not yet"
-      mutation={setStatus}
+      mutation={setHomeStatusMutation}
       isDirty={form.formState.isDirty}
       onConfirm={() => void submitForm()}
     >
@@ -111,17 +135,7 @@ export function GoOnMarketSheet({ home }: { home: Home }) {
         />
       ) : (
         <Panel>
-          <Checklist
-            items={missingItems}
-            onOpenSection={section =>
-              runAfterClosing(() =>
-                navigation.navigate('EditSection', {
-                  homeId: home.id,
-                  section,
-                }),
-              )
-            }
-          />
+          <Checklist items={missingItems} onOpenSection={openEditor} />
         </Panel>
       )}
       {hasInterests && (

@@ -1,43 +1,56 @@
-import type {
-  Home,
-  HomeStatus,
-  StatusChange,
-} from '../../api/generated/types.gen';
+import type { Home, HomeStatus } from '../../api/generated/types.gen';
 import { useSetHomeStatus } from '../../api/homes';
 import { EndSaleSheet } from '../offers/EndSaleSheet';
+import { usePulledOutRoleField } from '../offers/usePulledOutRoleField';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import { MenuSheet, type MenuItem } from '../sheets/MenuSheet';
 import { useSheetCompletion } from '../sheets/useSheetCompletion';
 import { GoOnMarketSheet } from './GoOnMarketSheet';
 import { describeStatusChange } from './statusChanges';
 
+interface StatusConfirmSheetProps {
+  homeId: string;
+  currentStatus: HomeStatus;
+  status: HomeStatus;
+  hasSaleInProgress?: boolean;
+}
+
 export function StatusConfirmSheet({
   homeId,
   currentStatus,
   status,
-}: {
-  homeId: string;
-  currentStatus: HomeStatus;
-  status: HomeStatus;
-}) {
+  hasSaleInProgress = false,
+}: StatusConfirmSheetProps) {
   const { title, consequence, confirmation } = describeStatusChange(
     currentStatus,
     status,
   );
-  const setStatus = useSetHomeStatus();
-  const completion = useSheetCompletion(confirmation);
-  // Withdrawing a home ends any sale by the seller's choice.
-  const body: StatusChange =
-    status === 'withdrawn' ? { status, pulledOutRole: 'seller' } : { status };
+  const setHomeStatusMutation = useSetHomeStatus();
+  const successOptions = useSheetCompletion(confirmation);
+  const { roleField, requireRole } = usePulledOutRoleField();
+  const isEndingSale = hasSaleInProgress && status === 'withdrawn';
+
+  function changeStatus() {
+    const pulledOutRole = requireRole();
+    if (pulledOutRole || !isEndingSale) {
+      setHomeStatusMutation.mutate(
+        { path: { homeId }, body: { status, pulledOutRole } },
+        successOptions,
+      );
+    }
+  }
+
   return (
     <ConfirmSheet
       title={`${title}?`}
       message={consequence}
       confirmLabel={title}
       isDestructive={status === 'withdrawn'}
-      mutation={setStatus}
-      onConfirm={() => setStatus.mutate({ path: { homeId }, body }, completion)}
-    />
+      mutation={setHomeStatusMutation}
+      onConfirm={changeStatus}
+    >
+      {isEndingSale && roleField}
+    </ConfirmSheet>
   );
 }
 
@@ -59,6 +72,7 @@ export function StatusMenuSheet({
       <StatusConfirmSheet
         homeId={home.id}
         currentStatus={home.status}
+        hasSaleInProgress={hasSaleInProgress}
         status={status}
       />
     );

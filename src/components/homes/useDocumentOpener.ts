@@ -4,7 +4,7 @@ import { useToasts } from '../../contexts/ToastContext';
 
 export function useDocumentOpener() {
   const { showError, showFailure } = useToasts();
-  const opening = useOpenDocument();
+  const openDocumentMutation = useOpenDocument();
 
   function reportFailure(error: unknown) {
     if (getErrorCode(error) === 'internal_error') {
@@ -18,7 +18,9 @@ export function useDocumentOpener() {
 
   return {
     openDocument: (documentId: string) =>
-      opening.mutate(documentId, { onError: reportFailure }),
-    openingId: opening.isPending ? opening.variables : null,
+      openDocumentMutation.mutate(documentId, { onError: reportFailure }),
+    openingId: openDocumentMutation.isPending
+      ? openDocumentMutation.variables
+      : null,
   };
 }

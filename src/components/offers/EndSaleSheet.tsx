@@ -1,11 +1,9 @@
-import { useState } from 'react';
-
 import type { PartyRole } from '../../api/generated/types.gen';
-import { zPartyRole, zSaleCancellation } from '../../api/generated/zod.gen';
+import { zSaleCancellation } from '../../api/generated/zod.gen';
 import { useCancelSale } from '../../api/sales';
-import { ChoiceField } from '../forms/ChoiceField';
 import { TextSheet } from '../sheets/TextSheet';
 import { useSheetCompletion } from '../sheets/useSheetCompletion';
+import { usePulledOutRoleField } from './usePulledOutRoleField';
 
 export function EndSaleSheet({
   homeId,
@@ -14,19 +12,16 @@ export function EndSaleSheet({
   homeId: string;
   myRole: PartyRole;
 }) {
-  const cancelSale = useCancelSale();
-  const completion = useSheetCompletion('The sale has ended');
-  const [pulledOutRole, setPulledOutRole] = useState<PartyRole | null>(
-    myRole === 'buyer' ? 'buyer' : null,
-  );
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const cancelSaleMutation = useCancelSale();
+  const successOptions = useSheetCompletion('The sale has ended');
+  const { roleField, requireRole } = usePulledOutRoleField();
 
   function endSale(reason: string) {
-    setIsSubmitted(true);
+    const pulledOutRole = myRole === 'buyer' ? myRole : requireRole();
     if (pulledOutRole) {
-      cancelSale.mutate(
+      cancelSaleMutation.mutate(
         { path: { homeId }, body: { reason, pulledOutRole } },
-        completion,
+        successOptions,
       );
     }
   }
@@ -46,22 +41,10 @@ export function EndSaleSheet({
       placeholder="The other side will see this"
       schema={zSaleCancellation.shape.reason.unwrap()}
       confirmLabel="End the sale"
-      mutation={cancelSale}
+      mutation={cancelSaleMutation}
       onSubmit={endSale}
     >
-      {myRole === 'seller' && (
-        <ChoiceField
-          isJustified
-          label="Who pulled out?"
-          options={zPartyRole.options}
-          getLabel={role => (role === 'buyer' ? 'The buyer' : 'We did')}
-          value={pulledOutRole}
-          onChange={setPulledOutRole}
-          error={
-            isSubmitted && !pulledOutRole ? 'Choose who pulled out.' : undefined
-          }
-        />
-      )}
+      {myRole === 'seller' && roleField}
     </TextSheet>
   );
 }

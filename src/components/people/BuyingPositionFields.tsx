@@ -14,12 +14,14 @@ const CHAIN_OPTION_LABELS = {
 /** Saves each choice to the account as it is made. */
 export function BuyingPositionFields() {
   const account = useAccount();
-  const updateAccount = useUpdateAccount();
+  const updateAccountMutation = useUpdateAccount();
   const position = {
     ...account,
-    ...(updateAccount.isPending && updateAccount.variables.body),
+    ...(updateAccountMutation.isPending &&
+      updateAccountMutation.variables.body),
   };
-  const savePosition = (body: AccountUpdate) => updateAccount.mutate({ body });
+  const savePosition = (body: AccountUpdate) =>
+    updateAccountMutation.mutate({ body });
   return (
     <>
       <ChoiceField
@@ -38,7 +40,7 @@ export function BuyingPositionFields() {
         onChange={chainPosition => savePosition({ chainPosition })}
         onClear={() => savePosition({ chainPosition: null })}
       />
-      <ErrorNotice error={updateAccount.error} />
+      <ErrorNotice error={updateAccountMutation.error} />
     </>
   );
 }

@@ -22,10 +22,10 @@ export function MessageButton({
 }: MessageButtonProps) {
   const navigation = useNavigation();
   const { showError } = useToasts();
-  const openThread = useOpenThread();
+  const openThreadMutation = useOpenThread();
 
   function openConversation() {
-    openThread.mutate(
+    openThreadMutation.mutate(
       { path: { homeId }, body: { buyerId } },
       {
         onSuccess: thread =>
@@ -38,7 +38,7 @@ export function MessageButton({
   const props = {
     icon: 'message-outline',
     label,
-    isLoading: openThread.isPending,
+    isLoading: openThreadMutation.isPending,
     onPress: openConversation,
   } as const;
   return iconSize ? (

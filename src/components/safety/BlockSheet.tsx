@@ -5,17 +5,20 @@ import type { MenuItem } from '../sheets/MenuSheet';
 import { useSheetCompletion } from '../sheets/useSheetCompletion';
 
 function BlockSheet({ person }: { person: Person }) {
-  const blockUser = useBlockUser();
-  const completion = useSheetCompletion(`${person.displayName} is blocked`);
+  const blockUserMutation = useBlockUser();
+  const successOptions = useSheetCompletion(`${person.displayName} is blocked`);
   return (
     <ConfirmSheet
       isDestructive
       title={`Block ${person.displayName}?`}
       message="Neither of you will be able to message, follow, book with or make offers to the other. Viewings and open offers between you are cancelled. An agreed sale continues until one of you ends it."
       confirmLabel="Block"
-      mutation={blockUser}
+      mutation={blockUserMutation}
       onConfirm={() =>
-        blockUser.mutate({ path: { userId: person.id } }, completion)
+        blockUserMutation.mutate(
+          { path: { userId: person.id } },
+          successOptions,
+        )
       }
     />
   );

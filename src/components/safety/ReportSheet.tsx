@@ -23,8 +23,8 @@ export function ReportSheet({
   targetType: ReportTarget;
   targetId: string;
 }) {
-  const createReport = useCreateReport();
-  const completion = useSheetCompletion("Thanks. We'll look into it.");
+  const createReportMutation = useCreateReport();
+  const successOptions = useSheetCompletion("Thanks. We'll look into it.");
   const [reason, setReason] = useState<ReportReason>('other');
   return (
     <TextSheet
@@ -33,11 +33,11 @@ export function ReportSheet({
       label="Details (optional)"
       schema={zReportRequest.shape.details.unwrap()}
       confirmLabel="Send report"
-      mutation={createReport}
+      mutation={createReportMutation}
       onSubmit={details =>
-        createReport.mutate(
+        createReportMutation.mutate(
           { body: { ...target, reason, details } },
-          completion,
+          successOptions,
         )
       }
     >

@@ -5,16 +5,16 @@ import { Button } from '../Button';
 
 export function UnblockButton({ person }: { person: Person }) {
   const { showError } = useToasts();
-  const unblockUser = useUnblockUser();
+  const unblockUserMutation = useUnblockUser();
   return (
     <Button
       isCompact
       tone="secondary"
       label="Unblock"
       accessibilityLabel={`Unblock ${person.displayName}`}
-      isLoading={unblockUser.isPending}
+      isLoading={unblockUserMutation.isPending}
       onPress={() =>
-        unblockUser.mutate(
+        unblockUserMutation.mutate(
           { path: { userId: person.id } },
           { onError: showError },
         )

@@ -89,7 +89,7 @@ export function Header({
               variant="label"
               color="textMuted"
               align="center"
-              numberOfLines={1}
+              numberOfLines={2}
             >
               {subtitle}
             </Text>

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { ERROR_MESSAGES } from '../../constants/errorMessages';
 import { RADII, SPACING } from '../../constants/theme';
 import { useConnectivity } from '../../contexts/ConnectivityContext';
+import { useAnnouncement } from '../accessibility';
 import { Icon } from '../Icon';
 import { Row } from '../Layout';
 import { Text } from '../Text';
@@ -14,13 +15,19 @@ export function OfflineBanner() {
   const { backgroundStyle, foreground } = useTone(
     isOffline ? 'warning' : 'success',
   );
-  if (connectivity === 'online') {
+  const message = {
+    online: undefined,
+    offline: ERROR_MESSAGES.offline,
+    restored: 'Back online',
+  }[connectivity];
+  useAnnouncement(message);
+  if (!message) {
     return null;
   }
   return (
     <Row
       role="status"
-      aria-live="polite"
+
       justify="center"
       style={[styles.banner, backgroundStyle]}
     >
@@ -30,7 +37,7 @@ export function OfflineBanner() {
         color={foreground}
       />
       <Text variant="captionStrong" color={foreground}>
-        {isOffline ? ERROR_MESSAGES.offline : 'Back online'}
+        {message}
       </Text>
     </Row>
   );

@@ -4,9 +4,10 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { loadNextPage, usePagedItems, type PagedQuery } from '../../api/paging';
+import { combineQueries, type QueryStatus } from '../../api/queryStatus';
 import { SPACING } from '../../constants/theme';
 import { ChipScroller } from '../forms/Chip';
-import { SectionSlice } from '../Section';
+import { Section, SectionSlice } from '../Section';
 import { NextPageStatus } from '../states/NextPageStatus';
 import { QueryPlaceholder } from '../states/QueryPlaceholder';
 import type { SkeletonShape } from '../states/Skeleton';
@@ -17,6 +18,8 @@ import { useRefreshControl } from './useRefreshControl';
 
 interface PagedListProps<Item> {
   query: PagedQuery<unknown>;
+  /** Feed the header or footer. They share the list's pull to refresh and Retry. */
+  relatedQueries?: QueryStatus[];
   items: readonly Item[];
   renderItem: (item: Item, index: number) => ReactElement | null;
   getItemType?: (item: Item) => string;
@@ -33,6 +36,7 @@ function getItemId({ id }: { id: string }): string {
 /** A virtualised list with paging, pull to refresh, and the loading, empty, error and offline states. */
 export function PagedList<Item extends { id: string }>({
   query,
+  relatedQueries = [],
   items,
   renderItem,
   getItemType,
@@ -44,14 +48,15 @@ export function PagedList<Item extends { id: string }>({
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
   const paddingBottom = useScrollInset();
-  const refreshControl = useRefreshControl(query.refetch);
+  const status = combineQueries(query, ...relatedQueries);
+  const refreshControl = useRefreshControl(status.refetch);
 
   if (query.data === undefined) {
-    return <QueryPlaceholder query={query} skeleton={skeleton} />;
+    return <QueryPlaceholder query={status} skeleton={skeleton} />;
   }
   if (items.length === 0) {
     return (
-      <ScrollBody query={query}>
+      <ScrollBody query={status}>
         {header}
         {empty}
       </ScrollBody>
@@ -74,7 +79,7 @@ export function PagedList<Item extends { id: string }>({
       contentContainerStyle={{ paddingBottom }}
       ListHeaderComponent={
         <>
-          <StaleDataNotice query={query} />
+          <StaleDataNotice query={status} />
           {header}
         </>
       }
@@ -88,7 +93,10 @@ export function PagedList<Item extends { id: string }>({
   );
 }
 
-type PagedRowsProps<Item> = Pick<PagedListProps<Item>, 'empty' | 'header'> & {
+type PagedRowsProps<Item> = Pick<
+  PagedListProps<Item>,
+  'empty' | 'header' | 'relatedQueries'
+> & {
   query: PagedQuery<Item>;
   renderRow: (item: Item, hasDivider: boolean) => ReactElement;
   /** Chips shown inside the section, above its first row. */
@@ -103,6 +111,17 @@ export function PagedRows<Item extends { id: string }>({
   ...props
 }: PagedRowsProps<Item>) {
   const items = usePagedItems(query);
+  if (toolbar && query.data === undefined && !query.isFetching) {
+    // The chips are the only way back to a filter that did load.
+    return (
+      <>
+        <Section>
+          <ChipScroller>{toolbar}</ChipScroller>
+        </Section>
+        <QueryPlaceholder query={query} />
+      </>
+    );
+  }
   return (
     <PagedList
       {...props}

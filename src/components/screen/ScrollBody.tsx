@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
@@ -10,11 +10,18 @@ import { useRefreshControl } from './useRefreshControl';
 // Leaves room for the footer, which sits on the keyboard, and for the field's error.
 const FOCUSED_FIELD_OFFSET = 120;
 
-/** With `query`, it has pull to refresh and says when its content is stale. */
+interface ScrollBodyProps {
+  /** Adds pull to refresh, and a notice when the content is stale. */
+  query?: QueryStatus;
+  /** Content that stays above that notice. */
+  hero?: ReactNode;
+}
+
 export function ScrollBody({
   query,
+  hero,
   children,
-}: PropsWithChildren<{ query?: QueryStatus }>) {
+}: PropsWithChildren<ScrollBodyProps>) {
   const paddingBottom = useScrollInset();
   const refreshControl = useRefreshControl(query?.refetch);
   return (
@@ -24,8 +31,9 @@ export function ScrollBody({
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >
-      {children}
+      {hero}
       {query && <StaleDataNotice query={query} />}
+      {children}
     </KeyboardAwareScrollView>
   );
 }

@@ -16,6 +16,8 @@ export interface ConfirmSheetProps {
   isDirty?: boolean;
   mutation: MutationState;
   onConfirm: () => void;
+  /** Aborts the request. Without it, Cancel is disabled while the request is in flight. */
+  onAbort?: () => void;
 }
 
 /** A decision with paired buttons, which shows its request's progress and error. */
@@ -25,17 +27,27 @@ export function ConfirmSheet({
   isDestructive,
   mutation,
   onConfirm,
+  onAbort,
   ...sheetProps
 }: PropsWithChildren<ConfirmSheetProps>) {
   const { closeSheet } = useSheets();
   return (
     <Sheet
       {...sheetProps}
+      isBusy={mutation.isPending}
       footer={
         <>
           <ErrorNotice error={mutation.error} />
-          <Row>
-            <Button tone="secondary" label={cancelLabel} onPress={closeSheet} />
+          <Row wrap>
+            <Button
+              tone="secondary"
+              label={cancelLabel}
+              isDisabled={mutation.isPending && !onAbort}
+              onPress={() => {
+                onAbort?.();
+                closeSheet();
+              }}
+            />
             <Button
               grow
               tone={isDestructive ? 'error' : 'primary'}

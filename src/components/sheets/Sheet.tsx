@@ -16,6 +16,7 @@ import { OfflineBanner } from '../screen/OfflineBanner';
 import { useBottomInset } from '../screen/useBottomInset';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useFocusedFieldScroll } from './useFocusedFieldScroll';
 
 interface SheetProps {
   title?: string;
@@ -25,6 +26,8 @@ interface SheetProps {
   footer?: ReactNode;
   /** Asks before a backdrop tap or the back button discards what was typed. */
   isDirty?: boolean;
+  /** Blocks dismissal, which would hide the outcome of a request in flight. */
+  isBusy?: boolean;
 }
 
 export function Sheet({
@@ -33,15 +36,26 @@ export function Sheet({
   trailing,
   footer,
   isDirty = false,
+  isBusy = false,
   children,
 }: PropsWithChildren<SheetProps>) {
   const styles = useStyles();
   const paddingBottom = useBottomInset();
   const { closeSheet, dismissHandlerRef } = useSheets();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const requestDismissal = isDirty
-    ? () => setIsConfirmingDiscard(true)
-    : closeSheet;
+  const { scrollRef, contentRef } = useFocusedFieldScroll();
+
+  function requestDismissal() {
+    if (isBusy) {
+      return;
+    }
+    if (isDirty) {
+      setIsConfirmingDiscard(true);
+    } else {
+      closeSheet();
+    }
+  }
+
   useImperativeHandle(dismissHandlerRef, () => requestDismissal);
 
   return (
@@ -60,21 +74,23 @@ export function Sheet({
       <ScrollView
         style={styles.scroller}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        ref={scrollRef}
       >
-        <OfflineBanner />
-        {title && (
-          <Stack gap="sm">
-            <Row>
-              <Text variant="title" role="heading" grow>
-                {title}
-              </Text>
-              {trailing}
-            </Row>
-            {message && <Text color="textMuted">{message}</Text>}
-          </Stack>
-        )}
-        {children}
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          <OfflineBanner />
+          {title && (
+            <Stack gap="sm">
+              <Row>
+                <Text variant="title" role="heading" grow>
+                  {title}
+                </Text>
+                {trailing}
+              </Row>
+              {message && <Text color="textMuted">{message}</Text>}
+            </Stack>
+          )}
+          {children}
+        </View>
       </ScrollView>
       <Stack gap="sm" style={styles.footer}>
         {isConfirmingDiscard ? (
@@ -85,7 +101,7 @@ export function Sheet({
               icon="pencil-outline"
               title="Discard what you typed?"
             />
-            <Row>
+            <Row wrap>
               <Button grow tone="error" label="Discard" onPress={closeSheet} />
               <Button
                 grow

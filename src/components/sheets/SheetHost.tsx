@@ -1,5 +1,8 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import {
   Fragment,
+  useContext,
+  useEffect,
   useMemo,
   useRef,
   useState,
@@ -54,6 +57,16 @@ export function SheetHost({ children }: PropsWithChildren) {
       dismissHandlerRef,
     };
   }, []);
+
+  // A link or a notification can change the screen beneath an open sheet.
+  const navigationContainer = useContext(NavigationContainerRefContext);
+  useEffect(() => {
+    if (isVisible) {
+      return navigationContainer?.addListener('state', () =>
+        dismissHandlerRef.current?.(),
+      );
+    }
+  }, [isVisible, navigationContainer]);
 
   function runPendingAction() {
     const action = pendingActionRef.current;

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import {
@@ -11,6 +11,8 @@ import { Button, type ButtonProps } from '../Button';
 import { Stack } from '../Layout';
 import { Section } from '../Section';
 import { Text } from '../Text';
+
+const SHORT_SCREEN_HEIGHT = 700;
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -26,14 +28,16 @@ export function EmptyState({
   action,
 }: EmptyStateProps) {
   const { colors } = useTheme();
+  const illustrationWidth =
+    useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 130 : 220;
   const xml = `<svg viewBox="0 0 220 190"><circle cx="110" cy="98" r="88" fill="${colors.primaryContainer}"/>${ILLUSTRATIONS[illustration]}</svg>`;
   return (
     <Section grow>
       <Stack gap="md" align="center" justify="center" style={styles.content}>
         <SvgXml
           xml={xml}
-          width={200}
-          height={173}
+          width={illustrationWidth}
+          height={(illustrationWidth * 190) / 220}
           color={colors.text}
           aria-hidden
         />

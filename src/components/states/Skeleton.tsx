@@ -62,6 +62,17 @@ function CardSkeleton() {
   );
 }
 
+/** Stands in for part of a section. */
+export function InlineSkeleton() {
+  return (
+    <Stack accessible gap="md" role="progressbar" aria-label="Loading">
+      <Block width="30%" />
+      <Block height={48} />
+      <Block height={48} />
+    </Stack>
+  );
+}
+
 export function Skeleton({ shape = 'rows' }: { shape?: SkeletonShape }) {
   const opacity = useSharedValue(1);
   useEffect(() => {

@@ -12,7 +12,7 @@ import { TextButton } from '../TextButton';
 /** Says how old cached content is, while it cannot be refreshed. */
 export function StaleDataNotice({ query }: { query: QueryStatus }) {
   const isOffline = useConnectivity() === 'offline';
-  if ((!isOffline && !query.isRefetchError) || query.dataUpdatedAt === 0) {
+  if ((!isOffline && !query.error) || query.dataUpdatedAt === 0) {
     return null;
   }
   const updatedAt = format(

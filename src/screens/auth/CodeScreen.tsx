@@ -26,14 +26,14 @@ const CODE_LENGTH = 6;
 export function CodeScreen() {
   const [pendingSignIn] = usePendingSignIn();
   const { showSuccess, showError } = useToasts();
-  const verification = useVerifyCode();
+  const verifyCodeMutation = useVerifyCode();
   const codeRequest = useRequestCode();
   const profileForm = useSchemaForm(profileSchema, EMPTY_PROFILE);
   const [code, setCode] = useState('');
   const [isProfileRequired, setIsProfileRequired] = useState(false);
 
   function submitCode(fields: Omit<CodeVerification, 'email'>) {
-    verification.mutate(
+    verifyCodeMutation.mutate(
       { body: { ...pendingSignIn, ...fields } },
       {
         onError: error =>
@@ -58,7 +58,7 @@ export function CodeScreen() {
 
   function resendCode() {
     setCode('');
-    verification.reset();
+    verifyCodeMutation.reset();
     codeRequest.mutate(
       { body: { email: pendingSignIn.email } },
       {
@@ -109,13 +109,13 @@ export function CodeScreen() {
         )}
       </ScrollBody>
       <Footer>
-        {getErrorCode(verification.error) !== 'sign_up_required' && (
-          <ErrorNotice error={verification.error} />
+        {getErrorCode(verifyCodeMutation.error) !== 'sign_up_required' && (
+          <ErrorNotice error={verifyCodeMutation.error} />
         )}
         <Button
           label="Continue"
           isDisabled={code.length < CODE_LENGTH}
-          isLoading={verification.isPending}
+          isLoading={verifyCodeMutation.isPending}
           onPress={
             isProfileRequired
               ? () => void submitProfile()

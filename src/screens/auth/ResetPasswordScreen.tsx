@@ -26,7 +26,7 @@ export function ResetPasswordScreen() {
   const submitForm = form.handleSubmit(sendCode);
   return (
     <Screen>
-      <Header title="Choose a new password" />
+      <Header title="New password" />
       <ScrollBody>
         <Section>
           <Text color="textMuted">

@@ -18,17 +18,17 @@ const formSchema = zPasswordSignIn.extend({ email: emailSchema });
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const form = useSchemaForm(formSchema, { email: '', password: '' });
-  const signIn = useSignInWithPassword();
+  const signInWithPasswordMutation = useSignInWithPassword();
   const { sendCode, codeRequest } = useCodeRequest();
   const [, setPendingSignIn] = usePendingSignIn();
 
   const submitPassword = form.handleSubmit(body => {
     codeRequest.reset();
-    signIn.mutate({ body });
+    signInWithPasswordMutation.mutate({ body });
   });
 
   async function submitEmail() {
-    signIn.reset();
+    signInWithPasswordMutation.reset();
     form.clearErrors('password');
     if (await form.trigger('email')) {
       sendCode({ email: form.getValues('email').trim() });
@@ -63,10 +63,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
             enterKeyHint="done"
             onSubmitEditing={() => void submitPassword()}
           />
-          <ErrorNotice error={signIn.error ?? codeRequest.error} />
+          <ErrorNotice
+            error={signInWithPasswordMutation.error ?? codeRequest.error}
+          />
           <Button
             label="Sign in"
-            isLoading={signIn.isPending}
+            isLoading={signInWithPasswordMutation.isPending}
             onPress={() => void submitPassword()}
           />
           <Button

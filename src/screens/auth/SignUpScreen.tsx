@@ -34,7 +34,7 @@ export function SignUpScreen() {
   const submitForm = form.handleSubmit(sendCode);
   return (
     <Screen>
-      <Header title="Create a free account" />
+      <Header title="Create account" />
       <ScrollBody>
         <Section>
           <Text color="textMuted">

@@ -20,7 +20,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   return (
     <Screen hasDarkTop background="surface">
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <View style={[styles.hero, { paddingTop: insets.top + SPACING.xl }]}>
+        <View style={styles.hero}>
           <Image source={welcomePhoto} style={styles.photo} />
           <Gradient
             edge="top"
@@ -28,7 +28,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             height={300}
             opacities={[0.95, 0]}
           />
-          <Row justify="center">
+          <Row justify="center" style={{ marginTop: insets.top + SPACING.xl }}>
             <Logo width={42} />
             <Text variant="title" color="onBrand">
               Fanlight

@@ -58,7 +58,7 @@ export function BrowseHeader() {
             variant={search.town ? 'bodyStrong' : 'body'}
             color={search.town ? 'text' : 'textMuted'}
           >
-            {search.town ?? 'Town or postcode'}
+            {search.town ?? 'Anywhere'}
           </Text>
           {counts && !isPlaceholderData && (
             <Text variant="caption" color="textMuted">

@@ -16,6 +16,7 @@ import { useHasPlus } from '../../contexts/usePlusAccess';
 import { useSearch } from '../../contexts/useSearch';
 import { formatDateTime } from '../../utils/dates';
 import { getHomeTitle } from '../../utils/homeText';
+import { listFilterLabels } from '../../utils/searchText';
 import { BrowseHeader } from './BrowseHeader';
 import { insertAdRows } from './browseRows';
 import { CardEntrance } from './CardEntrance';
@@ -37,6 +38,9 @@ function NextViewing({ viewing }: { viewing: Viewing }) {
 export function BrowseScreen() {
   const { AdSlot } = useServices();
   const [search, setSearch] = useSearch();
+  const navigation = useNavigation();
+  const isFiltered =
+    search.town !== undefined || listFilterLabels(search).length > 0;
   const cardsQuery = useHomeCards(search);
   const cards = usePagedItems(cardsQuery);
   const [nextViewing] = usePagedItems(useBuyerViewings('upcoming'));
@@ -70,8 +74,19 @@ export function BrowseScreen() {
           <EmptyState
             illustration="search"
             title="No homes match these filters."
-            message="Try a wider area or price range."
-            action={{ label: 'Clear filters', onPress: () => setSearch(null) }}
+            message={
+              isFiltered
+                ? 'Try a wider area or price range.'
+                : 'Yours could be the first one here.'
+            }
+            action={
+              isFiltered
+                ? { label: 'Clear filters', onPress: () => setSearch(null) }
+                : {
+                    label: '+ New home',
+                    onPress: () => navigation.navigate('NewHome'),
+                  }
+            }
           />
         }
       />

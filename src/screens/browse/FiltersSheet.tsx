@@ -33,8 +33,8 @@ export function FiltersSheet() {
   const [{ sort, ...appliedFilters }, setSearch] = useSearch();
   const [filters, setFilters] = useState<SearchFilters>(appliedFilters);
   const { data: counts } = useHomeCounts({ ...filters, sort });
-  const saveSearch = useCreateSavedSearch();
-  const completion = useSheetCompletion(
+  const createSavedSearchMutation = useCreateSavedSearch();
+  const successOptions = useSheetCompletion(
     "Search saved. We'll tell you about new matches.",
   );
   const updateFilters = (changes: SearchFilters) =>
@@ -47,7 +47,7 @@ export function FiltersSheet() {
 
   function saveFilters() {
     setSearch({ ...filters, sort });
-    saveSearch.mutate({ body: filters }, completion);
+    createSavedSearchMutation.mutate({ body: filters }, successOptions);
   }
 
   return (
@@ -61,14 +61,14 @@ export function FiltersSheet() {
       }
       footer={
         <>
-          <ErrorNotice error={saveSearch.error} />
-          <Row>
+          <ErrorNotice error={createSavedSearchMutation.error} />
+          <Row wrap>
             <Button
               grow
               tone="secondary"
               icon="bell-outline"
               label="Save search"
-              isLoading={saveSearch.isPending}
+              isLoading={createSavedSearchMutation.isPending}
               onPress={saveFilters}
             />
             <Button

@@ -2,7 +2,7 @@ import type { HomeCard } from '../../api/generated/types.gen';
 
 const CARDS_PER_AD = 8;
 
-export type BrowseRow = HomeCard | { cardType: 'ad'; id: string };
+type BrowseRow = HomeCard | { cardType: 'ad'; id: string };
 
 export function insertAdRows(cards: HomeCard[]): BrowseRow[] {
   return cards.flatMap((card, index): BrowseRow[] =>

@@ -24,6 +24,7 @@ interface DetailsSheetProps {
   confirmLabel: string;
   initialDetails: DocumentDetails;
   mutation: MutationState;
+  onAbort?: () => void;
   onSubmit: (details: DocumentDetails) => void;
 }
 
@@ -63,24 +64,32 @@ export function UploadDocumentSheet({
   file: PickedFile;
   title: string;
 }) {
-  const upload = useUploadDocument(homeId);
-  const completion = useSheetCompletion('Document added');
+  const uploadDocumentMutation = useUploadDocument(homeId);
+  const successOptions = useSheetCompletion('Document added');
   const [clientId] = useState(() => nanoid());
+  const [abortController] = useState(() => new AbortController());
   const [progress, setProgress] = useState(0);
   return (
     <DetailsSheet
       title="Add a document"
-      confirmLabel={upload.isError ? 'Retry' : 'Upload'}
+      onAbort={() => abortController.abort()}
+      confirmLabel={uploadDocumentMutation.isError ? 'Retry' : 'Upload'}
       initialDetails={{ title, visibleTo: 'owner_only' }}
-      mutation={upload}
+      mutation={uploadDocumentMutation}
       onSubmit={details =>
-        upload.mutate(
-          { ...details, file, clientId, onProgress: setProgress },
-          completion,
+        uploadDocumentMutation.mutate(
+          {
+            ...details,
+            file,
+            clientId,
+            onProgress: setProgress,
+            signal: abortController.signal,
+          },
+          successOptions,
         )
       }
     >
-      {upload.isPending && (
+      {uploadDocumentMutation.isPending && (
         <ProgressBar label="Uploading document" fraction={progress} />
       )}
     </DetailsSheet>
@@ -92,18 +101,18 @@ export function EditDocumentSheet({
 }: {
   homeDocument: HomeDocument;
 }) {
-  const update = useUpdateDocument();
-  const completion = useSheetCompletion('Document updated');
+  const updateDocumentMutation = useUpdateDocument();
+  const successOptions = useSheetCompletion('Document updated');
   return (
     <DetailsSheet
       title="Edit document"
       confirmLabel="Save"
       initialDetails={homeDocument}
-      mutation={update}
+      mutation={updateDocumentMutation}
       onSubmit={body =>
-        update.mutate(
+        updateDocumentMutation.mutate(
           { path: { documentId: homeDocument.id }, body },
-          completion,
+          successOptions,
         )
       }
     />
@@ -115,17 +124,20 @@ export function DeleteDocumentSheet({
 }: {
   homeDocument: HomeDocument;
 }) {
-  const deletion = useDeleteDocument();
-  const completion = useSheetCompletion('Document deleted');
+  const deleteDocumentMutation = useDeleteDocument();
+  const successOptions = useSheetCompletion('Document deleted');
   return (
     <ConfirmSheet
       isDestructive
       title="Delete this document?"
       message={`“${homeDocument.title}” will be removed from Fanlight for good.`}
       confirmLabel="Delete document"
-      mutation={deletion}
+      mutation={deleteDocumentMutation}
       onConfirm={() =>
-        deletion.mutate({ path: { documentId: homeDocument.id } }, completion)
+        deleteDocumentMutation.mutate(
+          { path: { documentId: homeDocument.id } },
+          successOptions,
+        )
       }
     />
   );

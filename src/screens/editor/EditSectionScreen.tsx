@@ -4,11 +4,12 @@ import type { Home } from '../../api/generated/types.gen';
 import { useHome } from '../../api/homes';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
-import { ErrorNotice } from '../../components/Notice';
+import { ErrorNotice, Notice } from '../../components/Notice';
 import { Footer } from '../../components/screen/Footer';
 import { Header } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollBody } from '../../components/screen/ScrollBody';
+import { Section } from '../../components/Section';
 import { QueryContent } from '../../components/states/QueryContent';
 import { useToasts } from '../../contexts/ToastContext';
 import type { ListingSection, ScreenProps } from '../../navigation/routes';
@@ -25,10 +26,8 @@ function SectionEditor({
 }) {
   const navigation = useNavigation();
   const { showSuccess } = useToasts();
-  const { form, saveListing, discardChanges, mutation } = useListingEditor(
-    home,
-    section,
-  );
+  const { form, saveListing, discardChanges, hasRestoredDraft, mutation } =
+    useListingEditor(home, section);
   const isSavedImmediately = section === 'photos' || section === 'documents';
 
   function confirmSave() {
@@ -44,6 +43,16 @@ function SectionEditor({
   return (
     <>
       <ScrollBody>
+        {hasRestoredDraft && (
+          <Section>
+            <Notice
+              tone="warning"
+              icon="pencil-outline"
+              title="Unsaved changes"
+              message="Buyers won't see these until you save them."
+            />
+          </Section>
+        )}
         <SectionFields section={section} control={form.control} home={home} />
       </ScrollBody>
       <Footer>
@@ -51,7 +60,7 @@ function SectionEditor({
         {isSavedImmediately ? (
           <Button label="Done" onPress={() => navigation.goBack()} />
         ) : (
-          <Row>
+          <Row wrap>
             <Button tone="secondary" label="Discard" onPress={cancelEditing} />
             <Button
               grow

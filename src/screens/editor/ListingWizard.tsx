@@ -137,7 +137,7 @@ export function ListingWizard({ home }: { home: Home | null }) {
             message="Choose the type of home, at the top of this step."
           />
         )}
-        <Row>
+        <Row wrap>
           {isLastStep && (
             <Button
               tone="secondary"

@@ -4,6 +4,7 @@ import type { Photo } from '../../api/generated/types.gen';
 import { zPhotoUpdate } from '../../api/generated/zod.gen';
 import { useHome } from '../../api/homes';
 import { useDeletePhoto, useMovePhoto, useUpdatePhoto } from '../../api/photos';
+import { useAnnouncement } from '../../components/accessibility';
 import { Button } from '../../components/Button';
 import { SwitchRow } from '../../components/forms/SwitchRow';
 import { HomePhoto } from '../../components/homes/HomePhoto';
@@ -20,8 +21,8 @@ import { RADII } from '../../constants/theme';
 import { useSheets } from '../../contexts/SheetContext';
 
 function CaptionSheet({ photo }: { photo: Photo }) {
-  const update = useUpdatePhoto();
-  const completion = useSheetCompletion('Caption saved');
+  const updatePhotoMutation = useUpdatePhoto();
+  const successOptions = useSheetCompletion('Caption saved');
   return (
     <TextSheet
       title="Describe this photo"
@@ -30,11 +31,11 @@ function CaptionSheet({ photo }: { photo: Photo }) {
       initialText={photo.caption}
       schema={zPhotoUpdate.shape.caption.unwrap()}
       confirmLabel="Save"
-      mutation={update}
+      mutation={updatePhotoMutation}
       onSubmit={caption =>
-        update.mutate(
+        updatePhotoMutation.mutate(
           { path: { photoId: photo.id }, body: { caption } },
-          completion,
+          successOptions,
         )
       }
     />
@@ -42,16 +43,18 @@ function CaptionSheet({ photo }: { photo: Photo }) {
 }
 
 function DeletePhotoSheet({ photoId }: { photoId: string }) {
-  const deletion = useDeletePhoto();
-  const completion = useSheetCompletion('Photo deleted');
+  const deletePhotoMutation = useDeletePhoto();
+  const successOptions = useSheetCompletion('Photo deleted');
   return (
     <ConfirmSheet
       isDestructive
       title="Delete this photo?"
       message="It will be removed from your listing for good."
       confirmLabel="Delete photo"
-      mutation={deletion}
-      onConfirm={() => deletion.mutate({ path: { photoId } }, completion)}
+      mutation={deletePhotoMutation}
+      onConfirm={() =>
+        deletePhotoMutation.mutate({ path: { photoId } }, successOptions)
+      }
     />
   );
 }
@@ -64,12 +67,19 @@ export function PhotoSheet({
   photoId: string;
 }) {
   const { openSheet, closeSheet } = useSheets();
-  const photos = useHome(homeId).data?.photos ?? [];
+  const homeQuery = useHome(homeId);
+  const photos = homeQuery.data?.photos ?? [];
   const photo = photos.find(({ id }) => id === photoId);
-  const move = useMovePhoto();
-  const update = useUpdatePhoto();
+  const movePhotoMutation = useMovePhoto();
+  const updatePhotoMutation = useUpdatePhoto();
+  const isMoving =
+    movePhotoMutation.isPending ||
+    (movePhotoMutation.isSuccess && homeQuery.isFetching);
+  const positionText =
+    photo && `Position ${photo.position + 1} of ${photos.length}`;
+  useAnnouncement(positionText);
   const moveTo = (position: number) =>
-    move.mutate({ path: { photoId }, body: { position } });
+    movePhotoMutation.mutate({ path: { photoId }, body: { position } });
   const doneButton = <Button label="Done" onPress={closeSheet} />;
 
   if (!photo) {
@@ -79,7 +89,9 @@ export function PhotoSheet({
     <Sheet
       footer={
         <>
-          <ErrorNotice error={move.error ?? update.error} />
+          <ErrorNotice
+            error={movePhotoMutation.error ?? updatePhotoMutation.error}
+          />
           {doneButton}
         </>
       }
@@ -89,15 +101,17 @@ export function PhotoSheet({
         <IconButton
           icon="arrow-left"
           label="Move earlier"
+          isLoading={isMoving}
           isDisabled={photo.position === 0}
           onPress={() => moveTo(photo.position - 1)}
         />
-        <Text grow variant="heading" align="center" aria-live="polite">
-          Position {photo.position + 1} of {photos.length}
+        <Text grow variant="heading" align="center">
+          {positionText}
         </Text>
         <IconButton
           icon="arrow-right"
           label="Move later"
+          isLoading={isMoving}
           isDisabled={photo.position === photos.length - 1}
           onPress={() => moveTo(photo.position + 1)}
         />
@@ -107,7 +121,10 @@ export function PhotoSheet({
           title="This is a floor plan"
           value={photo.isFloorPlan}
           onChange={isFloorPlan =>
-            update.mutate({ path: { photoId }, body: { isFloorPlan } })
+            updatePhotoMutation.mutate({
+              path: { photoId },
+              body: { isFloorPlan },
+            })
           }
         />
         {photo.position > 0 && (

@@ -8,8 +8,8 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { RADII, SPACING } from '../../constants/theme';
+import type { PhotoUpload } from '../../contexts/PhotoUploadsContext';
 import { createStylesHook } from '../../contexts/ThemeContext';
-import type { PhotoUpload } from './usePhotoUploads';
 
 export function PhotoTile({
   photo,

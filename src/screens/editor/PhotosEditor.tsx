@@ -4,23 +4,27 @@ import { Grid } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { TextButton } from '../../components/TextButton';
+import { usePhotoUploads } from '../../contexts/PhotoUploadsContext';
 import { useSheets } from '../../contexts/SheetContext';
 import { PhotoSheet } from './PhotoSheet';
 import { AddPhotoTile, PhotoTile, UploadTile } from './PhotoTiles';
 import { usePhotoSourceMenu } from './usePhotoSourceMenu';
-import { usePhotoUploads } from './usePhotoUploads';
 
 export function PhotosEditor({ home }: { home: Home }) {
   const { openSheet } = useSheets();
-  const { uploads, addFiles, retryUpload, removeUpload } = usePhotoUploads(
-    home.id,
-  );
+  const {
+    uploads: allUploads,
+    addFiles,
+    retryUpload,
+    removeUpload,
+  } = usePhotoUploads();
+  const uploads = allUploads.filter(upload => upload.homeId === home.id);
   const activeUploadCount = uploads.filter(
     upload => upload.errorMessage === null,
   ).length;
   const openSourceMenu = usePhotoSourceMenu(
     MAX_PHOTO_COUNT - home.photos.length - activeUploadCount,
-    addFiles,
+    files => addFiles(home.id, files),
   );
   const [coverTile, ...otherTiles] = home.photos.map(photo => (
     <PhotoTile

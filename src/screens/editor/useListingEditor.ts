@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { SubmitErrorHandler } from 'react-hook-form';
 
 import type { Home } from '../../api/generated/types.gen';
@@ -24,6 +24,9 @@ const draftSchema = listingValuesSchema.partial().catch({});
 export function useListingEditor(home: Home | null, scope: string) {
   const { accountStorage } = useSession();
   const draftKey = `listing:${home?.id ?? 'new'}:${scope}`;
+  const [hasRestoredDraft] = useState(
+    () => (accountStorage.getItem(draftKey) ?? '{}') !== '{}',
+  );
   const [savedValues, setSavedValues] = useState(() =>
     home ? convertToValues(home) : EMPTY_LISTING,
   );
@@ -31,21 +34,42 @@ export function useListingEditor(home: Home | null, scope: string) {
     ...savedValues,
     ...draftSchema.parse(JSON.parse(accountStorage.getItem(draftKey) ?? '{}')),
   });
-  const creation = useCreateHome();
-  const update = useUpdateHome();
+  const createHomeMutation = useCreateHome();
+  const updateHomeMutation = useUpdateHome();
 
   useEffect(
     () =>
       form.subscribe({
         formState: { values: true },
-        callback: ({ values }) =>
-          void accountStorage.setItem(
-            draftKey,
-            JSON.stringify(pickChangedFields(values, values, savedValues)),
-          ),
+        callback: ({ values, name }) => {
+          // Only the user's edits name a field. A reset does not.
+          if (name) {
+            void accountStorage.setItem(
+              draftKey,
+              JSON.stringify(pickChangedFields(values, values, savedValues)),
+            );
+          }
+        },
       }),
     [accountStorage, draftKey, form, savedValues],
   );
+
+  // The home can change while the form is open, through another editor or the other seller.
+  const adoptSavedHome = useEffectEvent((savedHome: Home) => {
+    const values = form.getValues();
+    const nextSavedValues = convertToValues(savedHome);
+    setSavedValues(nextSavedValues);
+    form.reset(
+      { ...nextSavedValues, ...pickChangedFields(values, values, savedValues) },
+      { keepErrors: true },
+    );
+  });
+
+  useEffect(() => {
+    if (home) {
+      adoptSavedHome(home);
+    }
+  }, [home]);
 
   function saveListing(
     onSaved: (savedHome: Home) => void,
@@ -62,11 +86,11 @@ export function useListingEditor(home: Home | null, scope: string) {
         onSaved(savedHome);
       };
       if (!home) {
-        creation.mutate({ body: listing }, { onSuccess });
+        createHomeMutation.mutate({ body: listing }, { onSuccess });
       } else if (Object.keys(changes).length === 0) {
         onSuccess(home);
       } else {
-        update.mutate(
+        updateHomeMutation.mutate(
           { path: { homeId: home.id }, body: changes },
           { onSuccess },
         );
@@ -84,6 +108,7 @@ export function useListingEditor(home: Home | null, scope: string) {
     form,
     saveListing,
     discardChanges,
-    mutation: home ? update : creation,
+    hasRestoredDraft,
+    mutation: home ? updateHomeMutation : createHomeMutation,
   };
 }

@@ -49,8 +49,8 @@ export function usePhotoSourceMenu(
     }
   }
 
-  function awaitPicker(picking: Promise<PickResult>) {
-    picking.then(handleResult, () =>
+  function awaitPicker(resultPromise: Promise<PickResult>) {
+    resultPromise.then(handleResult, () =>
       showFailure("We couldn't get those photos. Please try again."),
     );
   }

@@ -59,7 +59,7 @@ function FeedbackForm({ viewing }: { viewing: Viewing }) {
   );
   const rating = useController({ control: form.control, name: 'rating' });
   const priceView = useController({ control: form.control, name: 'priceView' });
-  const creation = useCreateFeedback();
+  const createFeedbackMutation = useCreateFeedback();
   const askingPrice = getAskingPrice(viewing.home);
 
   useEffect(
@@ -78,7 +78,7 @@ function FeedbackForm({ viewing }: { viewing: Viewing }) {
   }
 
   const submitForm = form.handleSubmit(body =>
-    creation.mutate(
+    createFeedbackMutation.mutate(
       { path: { slotId: viewing.id }, body },
       { onSuccess: confirmFeedback },
     ),
@@ -137,10 +137,10 @@ function FeedbackForm({ viewing }: { viewing: Viewing }) {
         </Section>
       </ScrollBody>
       <Footer>
-        <ErrorNotice error={creation.error} />
+        <ErrorNotice error={createFeedbackMutation.error} />
         <Button
           label="Send feedback"
-          isLoading={creation.isPending}
+          isLoading={createFeedbackMutation.isPending}
           onPress={() => void submitForm()}
         />
       </Footer>

@@ -35,7 +35,7 @@ function InterestButton({ home }: { home: Home }) {
   const { openSheet } = useSheets();
   const { showError } = useToasts();
   const { haptics } = useServices();
-  const registration = useRegisterInterest();
+  const registerInterestMutation = useRegisterInterest();
   const openNoteSheet = (note: string) =>
     openSheet(<InterestNoteSheet homeId={home.id} note={note} />);
   const { myInterest } = home;
@@ -60,9 +60,9 @@ function InterestButton({ home }: { home: Home }) {
     <Button
       grow
       label="Register interest"
-      isLoading={registration.isPending}
+      isLoading={registerInterestMutation.isPending}
       onPress={() =>
-        registration.mutate(
+        registerInterestMutation.mutate(
           { path: { homeId: home.id }, body: {} },
           { onSuccess: confirmRegistration, onError: showError },
         )
@@ -149,7 +149,7 @@ export function HomeActions({ home }: { home: Home }) {
           {availability}
         </Text>
       )}
-      <Row>
+      <Row wrap>
         {allowedActions.includes('message') && (
           <MessageButton
             homeId={home.id}

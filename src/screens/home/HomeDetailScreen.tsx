@@ -25,7 +25,9 @@ import { createHomeLink } from '../../navigation/linking';
 import type { ScreenProps } from '../../navigation/routes';
 import { describeHomeType } from '../../utils/homeText';
 import { HomeActions } from './HomeActions';
-import { Listing } from './Listing';
+import { ListingDetails } from './ListingDetails';
+import { ListingHero } from './ListingHero';
+import { ListingSummary } from './ListingSummary';
 
 function HomeMenuButton({ home }: { home: Home }) {
   const { openSheet } = useSheets();
@@ -98,8 +100,16 @@ export function HomeDetailScreen({
 
   return (
     <Screen hasDarkTop>
-      <ScrollBody query={homeQuery}>
-        <Listing home={home} isJustUnlocked={isJustUnlocked} />
+      <ScrollBody
+        query={homeQuery}
+        hero={
+          <>
+            <ListingHero home={home} isJustUnlocked={isJustUnlocked} />
+            <ListingSummary home={home} />
+          </>
+        }
+      >
+        <ListingDetails home={home} />
       </ScrollBody>
       <Gradient
         edge="top"

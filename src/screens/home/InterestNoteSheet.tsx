@@ -11,8 +11,8 @@ export function InterestNoteSheet({
   homeId: string;
   note: string;
 }) {
-  const registration = useRegisterInterest();
-  const completion = useSheetCompletion('Your note is with the owner');
+  const registerInterestMutation = useRegisterInterest();
+  const successOptions = useSheetCompletion('Your note is with the owner');
   return (
     <TextSheet
       title="You're on the owner's list"
@@ -23,11 +23,11 @@ export function InterestNoteSheet({
       schema={zInterestRequest.shape.note.unwrap()}
       confirmLabel="Save note"
       cancelLabel="Not now"
-      mutation={registration}
+      mutation={registerInterestMutation}
       onSubmit={text =>
-        registration.mutate(
+        registerInterestMutation.mutate(
           { path: { homeId }, body: { note: text } },
-          completion,
+          successOptions,
         )
       }
     >

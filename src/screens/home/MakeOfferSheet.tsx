@@ -10,7 +10,7 @@ import { formatPrice } from '../../utils/money';
 export function MakeOfferSheet({ home }: { home: Home }) {
   const navigation = useNavigation();
   const { runAfterClosing } = useSheets();
-  const creation = useCreateOffer();
+  const createOfferMutation = useCreateOffer();
   const openOffer = ({ id }: Offer) =>
     runAfterClosing(() => navigation.navigate('Offer', { offerId: id }));
   return (
@@ -19,9 +19,9 @@ export function MakeOfferSheet({ home }: { home: Home }) {
       message={`The asking price is ${formatPrice(home.askingPrice)}.`}
       verb="Offer"
       askingPrice={home.askingPrice}
-      mutation={creation}
+      mutation={createOfferMutation}
       onSubmit={body =>
-        creation.mutate(
+        createOfferMutation.mutate(
           { path: { homeId: home.id }, body },
           { onSuccess: openOffer },
         )

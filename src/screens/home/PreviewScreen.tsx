@@ -13,11 +13,25 @@ import { Segments } from '../../components/Segments';
 import { QueryContent } from '../../components/states/QueryContent';
 import { RADII, SPACING } from '../../constants/theme';
 import type { ScreenProps } from '../../navigation/routes';
-import { Listing } from './Listing';
+import { ListingDetails } from './ListingDetails';
+import { ListingHero } from './ListingHero';
+import { ListingSummary } from './ListingSummary';
 
-/** Removes what only sellers and viewers can read. */
-function hidePrivateFields(home: Home): Home {
-  return { ...home, addressLine: null, postcode: null, documents: [] };
+/** Omits what only sellers and viewers can read. */
+function BuyerPreview({ home }: { home: Home }) {
+  const publicHome = {
+    ...home,
+    addressLine: null,
+    postcode: null,
+    documents: [],
+  };
+  return (
+    <View style={styles.listing}>
+      <ListingHero home={publicHome} />
+      <ListingSummary home={publicHome} />
+      <ListingDetails home={publicHome} />
+    </View>
+  );
 }
 
 export function PreviewScreen({ route }: ScreenProps<'Preview'>) {
@@ -38,11 +52,7 @@ export function PreviewScreen({ route }: ScreenProps<'Preview'>) {
       <QueryContent query={homeQuery} skeleton="cards">
         {home => (
           <ScrollBody key={audience}>
-            {audience === 'buyer' && (
-              <View style={styles.listing}>
-                <Listing home={hidePrivateFields(home)} />
-              </View>
-            )}
+            {audience === 'buyer' && <BuyerPreview home={home} />}
             {audience === 'locked' && home.lockedPreview && (
               <>
                 <LockedHomeCard card={{ ...home, ...home.lockedPreview }} />

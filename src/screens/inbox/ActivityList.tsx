@@ -21,7 +21,7 @@ export function ActivityList() {
   const hasUnread = usePagedItems(notificationsQuery).some(
     ({ readAt }) => readAt === null,
   );
-  const markRead = useMarkNotificationsRead();
+  const markNotificationsReadMutation = useMarkNotificationsRead();
 
   function openNotification({
     id,
@@ -29,7 +29,7 @@ export function ActivityList() {
     readAt,
   }: NotificationPage['items'][number]) {
     if (readAt === null) {
-      markRead.mutate({ body: { id } });
+      markNotificationsReadMutation.mutate({ body: { id } });
     }
     openLink(link);
   }
@@ -45,7 +45,10 @@ export function ActivityList() {
             trailingIcon="check-all"
             isSelected={false}
             onPress={() =>
-              markRead.mutate({ body: {} }, { onError: showError })
+              markNotificationsReadMutation.mutate(
+                { body: {} },
+                { onError: showError },
+              )
             }
           />
         )

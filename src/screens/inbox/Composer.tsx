@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { z } from 'zod';
 
 import { zMessageSend } from '../../api/generated/zod.gen';
@@ -6,7 +6,7 @@ import { Input } from '../../components/forms/Input';
 import { IconButton } from '../../components/IconButton';
 import { Row, Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { CONTROL_HEIGHT, TOUCH_TARGET_SIZE } from '../../constants/theme';
+import { CONTROL_HEIGHT, MAX_FONT_SCALE, SPACING } from '../../constants/theme';
 import { useChat } from '../../contexts/ChatContext';
 import { useStoredState } from '../../contexts/useStoredState';
 import { formatNumber } from '../../utils/money';
@@ -21,6 +21,9 @@ export function Composer({ threadId }: { threadId: string }) {
     `message:${threadId}`,
     draftSchema,
   );
+  const { fontScale } = useWindowDimensions();
+  // iOS does not shrink a multiline input when its text is cleared from JavaScript.
+  const emptyHeight = 2 * SPACING.md + 20 * Math.min(fontScale, MAX_FONT_SCALE);
   const body = draft.trim();
   const isValid = bodySchema.safeParse(body).success;
 
@@ -46,7 +49,11 @@ export function Composer({ threadId }: { threadId: string }) {
             placeholder="Message"
             value={draft}
             onChangeText={text => setDraft(text || null)}
-            style={draft === '' ? styles.emptyInput : styles.input}
+            style={
+              draft === ''
+                ? [styles.emptyInput, { height: emptyHeight }]
+                : styles.input
+            }
           />
         </Stack>
         <IconButton
@@ -64,6 +71,5 @@ export function Composer({ threadId }: { threadId: string }) {
 
 const styles = StyleSheet.create({
   input: { maxHeight: 130 },
-  // iOS does not shrink a multiline input when its text is cleared from JavaScript.
-  emptyInput: { height: TOUCH_TARGET_SIZE, alignSelf: 'center' },
+  emptyInput: { alignSelf: 'center' },
 });

@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 
-import type { Thread } from '../../api/generated/types.gen';
+import type { HomeSummary, Thread } from '../../api/generated/types.gen';
 import { combineQueries } from '../../api/queryStatus';
 import { useMessages, useThread } from '../../api/threads';
 import { HomeRow } from '../../components/homes/HomeRow';
@@ -71,6 +74,20 @@ function ConversationHeader({ thread }: { thread: Thread }) {
   );
 }
 
+/** Gives its space to the messages while the keyboard is open. */
+function ThreadHome({ home }: { home: HomeSummary }) {
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  return (
+    !isKeyboardVisible && (
+      <View style={{ paddingBottom: SPACING.xs }}>
+        <Section isList>
+          <HomeRow home={home} />
+        </Section>
+      </View>
+    )
+  );
+}
+
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
   const { threadId } = route.params;
   const styles = useStyles();
@@ -95,9 +112,7 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
         style={styles.body}
       >
         <ConversationHeader thread={thread} />
-        <Section isList>
-          <HomeRow home={thread.home} />
-        </Section>
+        <ThreadHome home={thread.home} />
         <MessageList thread={thread} query={messagesQuery} />
         <View style={[styles.composer, { paddingBottom }]}>
           {thread.sendRefusal ? (

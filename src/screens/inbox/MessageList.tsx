@@ -98,6 +98,10 @@ export function MessageList({
       keyExtractor={message => message.id}
       initialNumToRender={16}
       windowSize={7}
+      maintainVisibleContentPosition={{
+        minIndexForVisible: 0,
+        autoscrollToTopThreshold: 120,
+      }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       contentContainerStyle={styles.content}

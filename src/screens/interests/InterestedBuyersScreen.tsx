@@ -75,7 +75,8 @@ export function InterestedBuyersScreen({
   const { openSheet } = useSheets();
   const [filter, setFilter] = useState<InterestFilter>('all');
   const home = useHome(homeId).data;
-  const summary = useInterestSummary(homeId).data;
+  const summaryQuery = useInterestSummary(homeId);
+  const summary = summaryQuery.data;
   const interestsQuery = useInterests(homeId, filter);
 
   return (
@@ -95,6 +96,7 @@ export function InterestedBuyersScreen({
       />
       <PagedRows
         query={interestsQuery}
+        relatedQueries={[summaryQuery]}
         header={summary && <InterestGrowth summary={summary} />}
         toolbar={zInterestFilter.options.map(option => (
           <Chip

@@ -4,8 +4,8 @@ import { TextSheet } from '../../components/sheets/TextSheet';
 import { useSheetCompletion } from '../../components/sheets/useSheetCompletion';
 
 export function OwnerUpdateSheet({ homeId }: { homeId: string }) {
-  const creation = useCreateOwnerUpdate();
-  const completion = useSheetCompletion('Update sent');
+  const createOwnerUpdateMutation = useCreateOwnerUpdate();
+  const successOptions = useSheetCompletion('Update sent');
   return (
     <TextSheet
       title="Update your buyers"
@@ -14,9 +14,12 @@ export function OwnerUpdateSheet({ homeId }: { homeId: string }) {
       placeholder="Work you've finished, or a change of plan"
       schema={zOwnerUpdateRequest.shape.body}
       confirmLabel="Send update"
-      mutation={creation}
+      mutation={createOwnerUpdateMutation}
       onSubmit={body =>
-        creation.mutate({ path: { homeId }, body: { body } }, completion)
+        createOwnerUpdateMutation.mutate(
+          { path: { homeId }, body: { body } },
+          successOptions,
+        )
       }
     />
   );

@@ -53,19 +53,19 @@ function CloseOfferSheet({
   onError,
 }: ActionSheetProps & { action: ClosingAction }) {
   const { verb, message, confirmation } = CLOSING_TEXTS[action];
-  const closing = useCloseOffer(action);
-  const completion = useSheetCompletion(confirmation);
+  const closeOfferMutation = useCloseOffer(action);
+  const successOptions = useSheetCompletion(confirmation);
   return (
     <ConfirmSheet
       title={`${verb} ${formatPrice(offer.amount)}?`}
       message={message}
       confirmLabel={`${verb} offer`}
       isDestructive={action !== 'accept'}
-      mutation={closing}
+      mutation={closeOfferMutation}
       onConfirm={() =>
-        closing.mutate(
+        closeOfferMutation.mutate(
           { path: { offerId: offer.id } },
-          { ...completion, onError },
+          { ...successOptions, onError },
         )
       }
     />
@@ -73,19 +73,19 @@ function CloseOfferSheet({
 }
 
 function CounterSheet({ offer, onError }: ActionSheetProps) {
-  const counter = useCounterOffer();
-  const completion = useSheetCompletion('Counter-offer sent');
+  const counterOfferMutation = useCounterOffer();
+  const successOptions = useSheetCompletion('Counter-offer sent');
   return (
     <OfferAmountSheet
       title="Make a counter-offer"
       message={`${getOtherPartyName(offer)} offered ${formatPrice(offer.amount)}.`}
       verb="Counter"
       askingPrice={getAskingPrice(offer.home)}
-      mutation={counter}
+      mutation={counterOfferMutation}
       onSubmit={body =>
-        counter.mutate(
+        counterOfferMutation.mutate(
           { path: { offerId: offer.id }, body },
-          { ...completion, onError },
+          { ...successOptions, onError },
         )
       }
     />

@@ -14,8 +14,8 @@ import { formatDate } from '../../utils/dates';
 import { formatCount, joinDetails } from '../../utils/text';
 
 function DisputeSheet({ markId }: { markId: string }) {
-  const dispute = useDisputeMark();
-  const completion = useSheetCompletion("Thanks. We'll review the mark.");
+  const disputeMarkMutation = useDisputeMark();
+  const successOptions = useSheetCompletion("Thanks. We'll review the mark.");
   return (
     <TextSheet
       title="Dispute this mark"
@@ -23,9 +23,12 @@ function DisputeSheet({ markId }: { markId: string }) {
       label="What happened?"
       schema={zDisputeRequest.shape.details}
       confirmLabel="Send dispute"
-      mutation={dispute}
+      mutation={disputeMarkMutation}
       onSubmit={details =>
-        dispute.mutate({ path: { markId }, body: { details } }, completion)
+        disputeMarkMutation.mutate(
+          { path: { markId }, body: { details } },
+          successOptions,
+        )
       }
     />
   );

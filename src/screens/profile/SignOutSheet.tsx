@@ -5,17 +5,17 @@ import { useSession } from '../../contexts/SessionContext';
 
 export function SignOutSheet() {
   const { endSession } = useSession();
-  const signOut = useSignOut();
+  const signOutMutation = useSignOut();
   return (
     <ConfirmSheet
       isDestructive
       title="Sign out?"
       message="Unsaved drafts, unsent messages and offline copies are removed from this phone."
       confirmLabel="Sign out"
-      mutation={signOut}
-      onConfirm={() => signOut.mutate({})}
+      mutation={signOutMutation}
+      onConfirm={() => signOutMutation.mutate({})}
     >
-      {signOut.isError && (
+      {signOutMutation.isError && (
         <Button
           tone="secondary"
           label="Clear this phone without connecting"

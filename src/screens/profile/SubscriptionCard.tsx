@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useManageSubscription } from '../../api/subscriptions';
 import { Button } from '../../components/Button';
-import { Row, Stack } from '../../components/Layout';
+import { Row, SplitRow, Stack } from '../../components/Layout';
 import { Logo } from '../../components/Logo';
 import { Text } from '../../components/Text';
 import { RADII, SPACING } from '../../constants/theme';
@@ -18,42 +18,46 @@ export function SubscriptionCard() {
   const { showError } = useToasts();
   const { subscription } = useAccount();
   const hasPlus = useHasPlus();
-  const management = useManageSubscription();
+  const manageSubscriptionMutation = useManageSubscription();
+  const upgradeButton = (
+    <Button
+      isCompact
+      tone="accent"
+      label="Upgrade"
+      onPress={() => navigation.navigate('Upgrade')}
+    />
+  );
+  const manageButton = !subscription.isGranted && (
+    <Button
+      isCompact
+      tone="brand"
+      label="Manage"
+      isLoading={manageSubscriptionMutation.isPending}
+      onPress={() =>
+        manageSubscriptionMutation.mutate(undefined, { onError: showError })
+      }
+    />
+  );
   return (
     <Row gap="md" style={styles.card}>
       <Logo width={44} />
       <Stack grow>
-        <Text variant="bodyStrong" color="onBrand">
-          Fanlight Plus
-        </Text>
-        <Text
-          variant="caption"
-          color={
-            hasPlus && subscription.status === 'past_due'
-              ? 'accent'
-              : 'onBrandMuted'
-          }
-        >
-          {describeSubscription(subscription, hasPlus)}
-        </Text>
+        <SplitRow trailing={hasPlus ? manageButton : upgradeButton}>
+          <Text variant="bodyStrong" color="onBrand">
+            Fanlight Plus
+          </Text>
+          <Text
+            variant="caption"
+            color={
+              hasPlus && subscription.status === 'past_due'
+                ? 'accent'
+                : 'onBrandMuted'
+            }
+          >
+            {describeSubscription(subscription, hasPlus)}
+          </Text>
+        </SplitRow>
       </Stack>
-      {!hasPlus && (
-        <Button
-          isCompact
-          tone="accent"
-          label="Upgrade"
-          onPress={() => navigation.navigate('Upgrade')}
-        />
-      )}
-      {hasPlus && !subscription.isGranted && (
-        <Button
-          isCompact
-          tone="brand"
-          label="Manage"
-          isLoading={management.isPending}
-          onPress={() => management.mutate(undefined, { onError: showError })}
-        />
-      )}
     </Row>
   );
 }

@@ -14,8 +14,8 @@ function ConveyancerSheet({
   saleId: string;
   conveyancer: string;
 }) {
-  const update = useSetConveyancer();
-  const completion = useSheetCompletion('Conveyancer saved');
+  const setConveyancerMutation = useSetConveyancer();
+  const successOptions = useSheetCompletion('Conveyancer saved');
   return (
     <TextSheet
       title="Your conveyancer"
@@ -24,11 +24,11 @@ function ConveyancerSheet({
       initialText={conveyancer}
       schema={zConveyancerUpdate.shape.conveyancer}
       confirmLabel="Save"
-      mutation={update}
+      mutation={setConveyancerMutation}
       onSubmit={text =>
-        update.mutate(
+        setConveyancerMutation.mutate(
           { path: { saleId }, body: { conveyancer: text } },
-          completion,
+          successOptions,
         )
       }
     />

@@ -15,8 +15,8 @@ import { formatDate } from '../../utils/dates';
 import { getFirstName, joinDetails } from '../../utils/text';
 
 function MarkSheet({ sale }: { sale: Sale }) {
-  const creation = useCreateMark();
-  const completion = useSheetCompletion('Pull-out recorded');
+  const createMarkMutation = useCreateMark();
+  const successOptions = useSheetCompletion('Pull-out recorded');
   const saleConsequence =
     sale.status === 'in_progress'
       ? ' The sale ends and your home goes back on the market.'
@@ -30,14 +30,14 @@ function MarkSheet({ sale }: { sale: Sale }) {
       placeholder="The buyer sees this note. Other people don't."
       schema={zMarkRequest.shape.note.unwrap()}
       confirmLabel="Add the mark"
-      mutation={creation}
+      mutation={createMarkMutation}
       onSubmit={note =>
-        creation.mutate(
+        createMarkMutation.mutate(
           {
             path: { homeId: sale.homeId },
             body: { buyerId: sale.buyer.id, note },
           },
-          completion,
+          successOptions,
         )
       }
     />
@@ -45,15 +45,17 @@ function MarkSheet({ sale }: { sale: Sale }) {
 }
 
 function RetractSheet({ markId }: { markId: string }) {
-  const retraction = useRetractMark();
-  const completion = useSheetCompletion('Mark retracted');
+  const retractMarkMutation = useRetractMark();
+  const successOptions = useSheetCompletion('Mark retracted');
   return (
     <ConfirmSheet
       title="Retract this mark?"
       message="It's removed from the buyer's profile, and you can't add it again."
       confirmLabel="Retract mark"
-      mutation={retraction}
-      onConfirm={() => retraction.mutate({ path: { markId } }, completion)}
+      mutation={retractMarkMutation}
+      onConfirm={() =>
+        retractMarkMutation.mutate({ path: { markId } }, successOptions)
+      }
     />
   );
 }

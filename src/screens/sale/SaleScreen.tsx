@@ -84,7 +84,7 @@ function SaleActions({
   return (
     allowedActions.includes('cancel') && (
       <Footer>
-        <Row>
+        <Row wrap>
           <Button
             grow
             tone="secondary"

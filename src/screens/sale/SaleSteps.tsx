@@ -2,6 +2,7 @@ import type { Sale, SaleStep } from '../../api/generated/types.gen';
 import { useSetSaleStep } from '../../api/sales';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { Pill } from '../../components/Pill';
 import { Section } from '../../components/Section';
 import { Touchable } from '../../components/Touchable';
 import { SALE_STEP_LABELS } from '../../constants/labels';
@@ -19,7 +20,10 @@ const STEP_HINTS: Record<SaleStep, string> = {
 
 export function SaleSteps({ sale }: { sale: Sale }) {
   const { showError } = useToasts();
-  const update = useSetSaleStep();
+  const setSaleStepMutation = useSetSaleStep();
+  const savingStep = setSaleStepMutation.isPending
+    ? setSaleStepMutation.variables.body.step
+    : null;
   const canUpdate = sale.allowedActions.includes('update');
   return (
     <Section
@@ -34,7 +38,7 @@ export function SaleSteps({ sale }: { sale: Sale }) {
           aria-checked={completedAt !== null}
           disabled={!canUpdate}
           onPress={() =>
-            update.mutate(
+            setSaleStepMutation.mutate(
               {
                 path: { saleId: sale.id },
                 body: { step, isComplete: !completedAt },
@@ -52,6 +56,7 @@ export function SaleSteps({ sale }: { sale: Sale }) {
               />
             }
             title={SALE_STEP_LABELS[step]}
+            trailing={step === savingStep && <Pill label="Saving…" />}
             subtitle={
               completedAt ? `Done ${formatDate(completedAt)}` : STEP_HINTS[step]
             }

@@ -20,7 +20,7 @@ function FavouriteList() {
   const navigation = useNavigation();
   const favouritesQuery = useFavourites();
   const cards = usePagedItems(favouritesQuery);
-  const setFavourite = useSetFavourite();
+  const setFavouriteMutation = useSetFavourite();
   const { showError } = useToasts();
   const [chosenId, setChosenId] = useState<string | null>(null);
   const comparableIds = cards
@@ -43,7 +43,7 @@ function FavouriteList() {
           tone="secondary"
           label="Remove from saved"
           onPress={() =>
-            setFavourite.mutate(
+            setFavouriteMutation.mutate(
               { homeId: card.id, isFavourite: false },
               { onError: showError },
             )

@@ -11,11 +11,30 @@ import { ListRow } from '../../components/ListRow';
 import { Header } from '../../components/screen/Header';
 import { PagedRows } from '../../components/screen/PagedList';
 import { Screen } from '../../components/screen/Screen';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { useSheetCompletion } from '../../components/sheets/useSheetCompletion';
 import { BrowsePrompt } from '../../components/states/BrowsePrompt';
-import { useToasts } from '../../contexts/ToastContext';
+import { useSheets } from '../../contexts/SheetContext';
 import { useSearch } from '../../contexts/useSearch';
 import { listFilterLabels } from '../../utils/searchText';
 import { joinDetails } from '../../utils/text';
+
+function DeleteSearchSheet({ searchId }: { searchId: string }) {
+  const deleteSavedSearchMutation = useDeleteSavedSearch();
+  const successOptions = useSheetCompletion('Search deleted');
+  return (
+    <ConfirmSheet
+      isDestructive
+      title="Delete this search?"
+      message="You'll stop hearing about homes that match it."
+      confirmLabel="Delete search"
+      mutation={deleteSavedSearchMutation}
+      onConfirm={() =>
+        deleteSavedSearchMutation.mutate({ path: { searchId } }, successOptions)
+      }
+    />
+  );
+}
 
 function SavedSearchRow({
   savedSearch: { id, filters },
@@ -25,9 +44,8 @@ function SavedSearchRow({
   hasDivider: boolean;
 }) {
   const navigation = useNavigation();
-  const { showError } = useToasts();
+  const { openSheet } = useSheets();
   const [, setSearch] = useSearch();
-  const deletion = useDeleteSavedSearch();
   const town = filters.town === '' ? undefined : filters.town;
   const title = town ?? 'Anywhere in the UK';
 
@@ -51,10 +69,7 @@ function SavedSearchRow({
       <IconButton
         icon="trash-can-outline"
         label={`Delete the search for ${title}`}
-        isLoading={deletion.isPending}
-        onPress={() =>
-          deletion.mutate({ path: { searchId: id } }, { onError: showError })
-        }
+        onPress={() => openSheet(<DeleteSearchSheet searchId={id} />)}
       />
     </Row>
   );
@@ -63,10 +78,7 @@ function SavedSearchRow({
 export function SavedSearchesScreen() {
   return (
     <Screen>
-      <Header
-        title="Saved searches"
-        subtitle="We tell you when a match is listed"
-      />
+      <Header title="Saved searches" subtitle="With alerts for new matches" />
       <PagedRows
         query={useSavedSearches()}
         renderRow={(savedSearch, hasDivider) => (

@@ -1,11 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { z } from 'zod';
 
-import {
-  useHomeInvites,
-  useInviteAction,
-  useInviteAgent,
-} from '../../api/agents';
+import { useHomeInvites, useInviteAgent } from '../../api/agents';
 import { getErrorMessage } from '../../api/errors';
 import type { AgentInvite, InviteStatus } from '../../api/generated/types.gen';
 import { useHome } from '../../api/homes';
@@ -20,7 +15,6 @@ import { Header } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollBody } from '../../components/screen/ScrollBody';
 import { Section } from '../../components/Section';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { QueryContent } from '../../components/states/QueryContent';
 import { Text } from '../../components/Text';
 import type { Tone } from '../../constants/theme';
@@ -31,6 +25,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { formatDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { emailSchema, useSchemaForm } from '../../utils/validation';
+import { INVITE_ACTION_TEXTS, InviteActionSheet } from './InviteActionSheet';
 
 const formSchema = z.object({ email: emailSchema });
 
@@ -42,55 +37,10 @@ const INVITE_STATES: Record<InviteStatus, { label: string; tone: Tone }> = {
   resigned: { label: 'Resigned', tone: 'neutral' },
 };
 
-const ENDINGS = {
-  revoke: {
-    title: 'Revoke this invitation?',
-    confirmLabel: 'Revoke',
-    message:
-      'The agent loses access to your home and its conversations straight away. Viewings and offers stand.',
-  },
-  resign: {
-    title: 'Stop representing this home?',
-    confirmLabel: 'Resign',
-    message:
-      'You lose access to it and its conversations straight away. The owner keeps its viewings and offers.',
-  },
-};
-
-function EndInviteSheet({
-  inviteId,
-  action,
-}: {
-  inviteId: string;
-  action: keyof typeof ENDINGS;
-}) {
-  const navigation = useNavigation();
-  const { closeSheet } = useSheets();
-  const ending = useInviteAction(action);
-
-  function handleSuccess() {
-    closeSheet();
-    if (action === 'resign') {
-      navigation.navigate('Tabs', { screen: 'MyHomes' }, { pop: true });
-    }
-  }
-
-  return (
-    <ConfirmSheet
-      isDestructive
-      {...ENDINGS[action]}
-      mutation={ending}
-      onConfirm={() =>
-        ending.mutate({ path: { inviteId } }, { onSuccess: handleSuccess })
-      }
-    />
-  );
-}
-
 function InviteDetails({ invite }: { invite: AgentInvite }) {
   const { openSheet } = useSheets();
   const isAgent = useAccount().id === invite.agentId;
-  const ending = invite.allowedActions.find(
+  const endAction = invite.allowedActions.find(
     action => action === 'revoke' || action === 'resign',
   );
   return (
@@ -105,14 +55,16 @@ function InviteDetails({ invite }: { invite: AgentInvite }) {
           `Invited ${formatDate(invite.createdAt)}`,
         )}
       />
-      {ending && (
-        <Row>
+      {endAction && (
+        <Row wrap>
           <Button
             grow
             tone="error"
-            label={ENDINGS[ending].confirmLabel}
+            label={INVITE_ACTION_TEXTS[endAction].confirmLabel}
             onPress={() =>
-              openSheet(<EndInviteSheet inviteId={invite.id} action={ending} />)
+              openSheet(
+                <InviteActionSheet inviteId={invite.id} action={endAction} />,
+              )
             }
           />
           {invite.status === 'accepted' && (
@@ -127,9 +79,9 @@ function InviteDetails({ invite }: { invite: AgentInvite }) {
 function InviteForm({ homeId }: { homeId: string }) {
   const { showSuccess } = useToasts();
   const form = useSchemaForm(formSchema, { email: '' });
-  const invitation = useInviteAgent();
+  const inviteAgentMutation = useInviteAgent();
   const submitForm = form.handleSubmit(body =>
-    invitation.mutate(
+    inviteAgentMutation.mutate(
       { path: { homeId }, body },
       { onSuccess: () => showSuccess('Invitation sent') },
     ),
@@ -146,11 +98,15 @@ function InviteForm({ homeId }: { homeId: string }) {
         label="Agent's e-mail address"
         hint="The one they use for their Fanlight agent account."
         component={EmailField}
-        error={invitation.error ? getErrorMessage(invitation.error) : undefined}
+        error={
+          inviteAgentMutation.error
+            ? getErrorMessage(inviteAgentMutation.error)
+            : undefined
+        }
       />
       <Button
         label="Invite agent"
-        isLoading={invitation.isPending}
+        isLoading={inviteAgentMutation.isPending}
         onPress={() => void submitForm()}
       />
     </Section>

@@ -58,7 +58,7 @@ export function ManageHomeHeader({ home }: { home: Home }) {
       <Stack gap="md">
         <Row justify="space-between" wrap>
           <BackButton tone="brand" />
-          <Row>
+          <Row wrap>
             <Button
               isCompact
               tone="brand"

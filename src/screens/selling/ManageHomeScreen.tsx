@@ -28,9 +28,9 @@ import { ViewsChart } from './ViewsChart';
 function DeleteDraftSheet({ homeId }: { homeId: string }) {
   const navigation = useNavigation();
   const { closeSheet } = useSheets();
-  const deletion = useDeleteHome();
+  const deleteHomeMutation = useDeleteHome();
 
-  function leaveHome() {
+  function navigateToMyHomes() {
     closeSheet();
     navigation.navigate('Tabs', { screen: 'MyHomes' }, { pop: true });
   }
@@ -41,9 +41,12 @@ function DeleteDraftSheet({ homeId }: { homeId: string }) {
       title="Delete this draft?"
       message="Its details, photos and documents will be deleted for good."
       confirmLabel="Delete draft"
-      mutation={deletion}
+      mutation={deleteHomeMutation}
       onConfirm={() =>
-        deletion.mutate({ path: { homeId } }, { onSuccess: leaveHome })
+        deleteHomeMutation.mutate(
+          { path: { homeId } },
+          { onSuccess: navigateToMyHomes },
+        )
       }
     />
   );
@@ -60,7 +63,7 @@ function StatusActions({
   const isDraft = home.status === 'draft';
   return (
     <Footer>
-      <Row>
+      <Row wrap>
         {home.allowedActions.includes('delete') && (
           <Button
             tone="error"

@@ -30,7 +30,8 @@ export function MyHomesScreen() {
   const query = useDebouncedValue(text.trim());
   const homesQuery = useSellerHomes({ query, status });
   const homes = usePagedItems(homesQuery);
-  const invites = usePendingInvites().data?.items ?? [];
+  const invitesQuery = usePendingInvites();
+  const invites = invitesQuery.data?.items ?? [];
   const homeCount = useAccountCounts()?.homeCount ?? 0;
   const isFiltered = query !== '' || status !== undefined;
   const newHomeAction = {
@@ -76,6 +77,7 @@ export function MyHomesScreen() {
       <PagedList
         key={`${query}:${status ?? ''}`}
         query={homesQuery}
+        relatedQueries={[invitesQuery]}
         items={homes}
         skeleton="cards"
         renderItem={home => <SellerHomeCard home={home} />}

@@ -1,18 +1,17 @@
-import { useInviteAction } from '../../api/agents';
-import type { AgentInvite } from '../../api/generated/types.gen';
+import type { AgentInvite, InviteAction } from '../../api/generated/types.gen';
 import { Button } from '../../components/Button';
 import { HomeThumbnail } from '../../components/homes/HomeThumbnail';
 import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { useToasts } from '../../contexts/ToastContext';
+import { useSheets } from '../../contexts/SheetContext';
 import { getHomeTitle } from '../../utils/homeText';
+import { InviteActionSheet } from './InviteActionSheet';
 
 export function PendingInviteCard({ invite }: { invite: AgentInvite }) {
-  const { showError } = useToasts();
-  const acceptance = useInviteAction('accept');
-  const refusal = useInviteAction('decline');
-  const request = { path: { inviteId: invite.id } };
+  const { openSheet } = useSheets();
+  const confirmAction = (action: InviteAction) =>
+    openSheet(<InviteActionSheet inviteId={invite.id} action={action} />);
   return (
     <Section>
       <ListRow
@@ -24,21 +23,19 @@ export function PendingInviteCard({ invite }: { invite: AgentInvite }) {
             : getHomeTitle(invite.home)
         }
       />
-      <Row>
+      <Row wrap>
         <Button
           grow
           isCompact
           tone="secondary"
           label="Decline"
-          isLoading={refusal.isPending}
-          onPress={() => refusal.mutate(request, { onError: showError })}
+          onPress={() => confirmAction('decline')}
         />
         <Button
           grow
           isCompact
           label="Accept"
-          isLoading={acceptance.isPending}
-          onPress={() => acceptance.mutate(request, { onError: showError })}
+          onPress={() => confirmAction('accept')}
         />
       </Row>
     </Section>

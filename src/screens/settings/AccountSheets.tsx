@@ -14,16 +14,16 @@ export function NameSheet() {
     displayName: account.displayName,
     agencyName: account.agencyName ?? '',
   });
-  const update = useUpdateAccount();
-  const completion = useSheetCompletion('Details saved');
+  const updateAccountMutation = useUpdateAccount();
+  const successOptions = useSheetCompletion('Details saved');
   const submitForm = form.handleSubmit(body =>
-    update.mutate({ body }, completion),
+    updateAccountMutation.mutate({ body }, successOptions),
   );
   return (
     <ConfirmSheet
       title="Your details"
       confirmLabel="Save"
-      mutation={update}
+      mutation={updateAccountMutation}
       isDirty={form.formState.isDirty}
       onConfirm={() => void submitForm()}
     >
@@ -52,17 +52,17 @@ export function PasswordSheet() {
     currentPassword: '',
     password: '',
   });
-  const change = useChangePassword();
-  const completion = useSheetCompletion('Password saved');
+  const changePasswordMutation = useChangePassword();
+  const successOptions = useSheetCompletion('Password saved');
   const submitForm = form.handleSubmit(body =>
-    change.mutate({ body }, completion),
+    changePasswordMutation.mutate({ body }, successOptions),
   );
   return (
     <ConfirmSheet
       title={hasPassword ? 'Change password' : 'Add a password'}
       message="Your other devices will be signed out."
       confirmLabel="Save password"
-      mutation={change}
+      mutation={changePasswordMutation}
       isDirty={form.formState.isDirty}
       onConfirm={() => void submitForm()}
     >

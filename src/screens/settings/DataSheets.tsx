@@ -8,21 +8,21 @@ import { useAccount } from '../../contexts/AccountContext';
 
 export function ExportSheet() {
   const { email } = useAccount();
-  const dataExport = useRequestDataExport();
-  const completion = useSheetCompletion('Your data is on its way');
+  const requestDataExportMutation = useRequestDataExport();
+  const successOptions = useSheetCompletion('Your data is on its way');
   return (
     <ConfirmSheet
       title="Export your data"
       message={`We'll e-mail ${email} a file with your account, listings, viewings, offers and the messages you've sent.`}
       confirmLabel="E-mail my data"
-      mutation={dataExport}
-      onConfirm={() => dataExport.mutate({}, completion)}
+      mutation={requestDataExportMutation}
+      onConfirm={() => requestDataExportMutation.mutate({}, successOptions)}
     />
   );
 }
 
 export function DeleteAccountSheet() {
-  const deletion = useDeleteAccount();
+  const deleteAccountMutation = useDeleteAccount();
   return (
     <TextSheet
       isDestructive
@@ -32,8 +32,8 @@ export function DeleteAccountSheet() {
       isMultiline={false}
       schema={z.string().regex(/^delete$/i, 'Type the word DELETE.')}
       confirmLabel="Delete account"
-      mutation={deletion}
-      onSubmit={() => deletion.mutate({})}
+      mutation={deleteAccountMutation}
+      onSubmit={() => deleteAccountMutation.mutate({})}
     />
   );
 }

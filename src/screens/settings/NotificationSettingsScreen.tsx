@@ -41,14 +41,19 @@ function PreferenceSection({
   preference: NotificationPreference;
 }) {
   const { showError } = useToasts();
-  const update = useUpdateNotificationPreference();
+  const updateNotificationPreferenceMutation =
+    useUpdateNotificationPreference();
   const { category, isPushEnabled, isEmailEnabled } = {
     ...preference,
-    ...(update.isPending && update.variables.body),
+    ...(updateNotificationPreferenceMutation.isPending &&
+      updateNotificationPreferenceMutation.variables.body),
   };
   const { title, detail } = CATEGORIES[category];
   const savePreference = (changes: Omit<PreferenceUpdate, 'category'>) =>
-    update.mutate({ body: { category, ...changes } }, { onError: showError });
+    updateNotificationPreferenceMutation.mutate(
+      { body: { category, ...changes } },
+      { onError: showError },
+    );
   return (
     <Section>
       <Stack>
@@ -81,10 +86,7 @@ export function NotificationSettingsScreen() {
   const preferencesQuery = useNotificationPreferences();
   return (
     <Screen>
-      <Header
-        title="Notifications"
-        subtitle="Everything still appears in Activity"
-      />
+      <Header title="Notifications" subtitle="Activity still shows them all" />
       <QueryContent query={preferencesQuery} skeleton="rows">
         {({ items }) => (
           <ScrollBody query={preferencesQuery}>

@@ -32,7 +32,7 @@ const OUTCOME_NOTICES: Partial<
 
 export function PurchasePanel() {
   const plansQuery = usePlans();
-  const purchase = usePurchasePlan();
+  const purchasePlanMutation = usePurchasePlan();
   const [selectedPlan, setSelectedPlan] = useState<BillingPlan>('annual');
   const plans = plansQuery.data;
 
@@ -76,7 +76,8 @@ export function PurchasePanel() {
     );
   }
 
-  const outcomeNotice = purchase.data && OUTCOME_NOTICES[purchase.data];
+  const outcomeNotice =
+    purchasePlanMutation.data && OUTCOME_NOTICES[purchasePlanMutation.data];
   return (
     <>
       <PlanPicker
@@ -92,20 +93,20 @@ export function PurchasePanel() {
           {...outcomeNotice}
         />
       )}
-      {purchase.isError && (
+      {purchasePlanMutation.isError && (
         <Notice
           isAlert
           tone="error"
           icon="alert-circle-outline"
           title="The purchase didn't go through"
-          message={`${getErrorMessage(purchase.error)} If you were charged, tap Restore.`}
+          message={`${getErrorMessage(purchasePlanMutation.error)} If you were charged, tap Restore.`}
         />
       )}
       <Button
         tone="accent"
         label={`Upgrade for ${formatPrice(price.pricePence)} ${PLAN_PERIODS[price.plan]}`}
-        isLoading={purchase.isPending}
-        onPress={() => purchase.mutate(price.plan)}
+        isLoading={purchasePlanMutation.isPending}
+        onPress={() => purchasePlanMutation.mutate(price.plan)}
       />
     </>
   );

@@ -22,7 +22,7 @@ import { PurchasePanel } from './PurchasePanel';
 export function UpgradeScreen({ navigation, route }: ScreenProps<'Upgrade'>) {
   const homeId = route.params?.homeId;
   const { showSuccess, showFailure, showError } = useToasts();
-  const restoration = useRestorePurchase();
+  const restorePurchaseMutation = useRestorePurchase();
   const hasPlus = useHasPlus();
 
   useEffect(() => {
@@ -54,10 +54,10 @@ export function UpgradeScreen({ navigation, route }: ScreenProps<'Upgrade'>) {
             onPress={() => navigation.goBack()}
           />
           <TextButton
-            label={restoration.isPending ? 'Restoring…' : 'Restore'}
+            label={restorePurchaseMutation.isPending ? 'Restoring…' : 'Restore'}
             color="onBrand"
             onPress={() =>
-              restoration.mutate(undefined, {
+              restorePurchaseMutation.mutate(undefined, {
                 onSuccess: reportRestoration,
                 onError: showError,
               })

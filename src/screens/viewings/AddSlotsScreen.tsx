@@ -24,7 +24,7 @@ function SingleSlotForm({
   onAdded: (slotCount: number) => void;
 }) {
   const [slotTime, setSlotTime] = useState(createDefaultSlotTime);
-  const creation = useCreateSlot();
+  const createSlotMutation = useCreateSlot();
   return (
     <>
       <ScrollBody>
@@ -33,12 +33,12 @@ function SingleSlotForm({
         </Section>
       </ScrollBody>
       <Footer>
-        <ErrorNotice error={creation.error} />
+        <ErrorNotice error={createSlotMutation.error} />
         <Button
           label="Add this time"
-          isLoading={creation.isPending}
+          isLoading={createSlotMutation.isPending}
           onPress={() =>
-            creation.mutate(
+            createSlotMutation.mutate(
               { path: { homeId }, body: slotTime },
               { onSuccess: () => onAdded(1) },
             )

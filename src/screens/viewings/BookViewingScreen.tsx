@@ -12,6 +12,7 @@ import { ScrollBody } from '../../components/screen/ScrollBody';
 import { Section } from '../../components/Section';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryContent } from '../../components/states/QueryContent';
+import { InlineSkeleton } from '../../components/states/Skeleton';
 import { Text } from '../../components/Text';
 import { ERROR_MESSAGES } from '../../constants/errorMessages';
 import { useServices } from '../../contexts/ServicesContext';
@@ -93,7 +94,7 @@ export function BookViewingScreen({
   const [date, setDate] = useState<string>();
   const [takenSlot, setTakenSlot] = useState<Slot | null>(null);
   const scheduleQuery = useSchedule(homeId, date);
-  const booking = useBookSlot();
+  const bookSlotMutation = useBookSlot();
   const home = scheduleQuery.data?.home;
   const replacesSlotId = scheduleQuery.data?.myBooking?.id;
 
@@ -105,19 +106,20 @@ export function BookViewingScreen({
   function requestBooking(slot: Slot) {
     function reportFailure(error: unknown) {
       if (getErrorCode(error) !== 'slot_taken') {
+        setTakenSlot(null);
         showError(error);
         return;
       }
       haptics.triggerFeedback('error');
       setTakenSlot(slot);
     }
-    booking.mutate(
+    bookSlotMutation.mutate(
       { path: { slotId: slot.id }, body: { replacesSlotId } },
       { onSuccess: showMyViewings, onError: reportFailure },
     );
   }
 
-  const takenNotice = takenSlot && (
+  const takenNotice = takenSlot && bookSlotMutation.isError && (
     <Notice
       isAlert
       tone="warning"
@@ -135,7 +137,11 @@ export function BookViewingScreen({
       />
       <QueryContent query={scheduleQuery}>
         {schedule => (
-          <ScrollBody query={scheduleQuery}>
+          <ScrollBody
+            // A lost race returns to the top, where its notice is.
+            key={takenSlot?.id}
+            query={scheduleQuery}
+          >
             {schedule.selectedDate ? (
               <>
                 <Section
@@ -144,21 +150,34 @@ export function BookViewingScreen({
                 >
                   <DayStrip
                     days={schedule.days}
-                    selectedDate={schedule.selectedDate}
+                    selectedDate={
+                      scheduleQuery.isPlaceholderData
+                        ? date
+                        : schedule.selectedDate
+                    }
                     describeDay={day => `${day.openCount} free`}
-                    onSelect={setDate}
+                    onSelect={nextDate => {
+                      setDate(nextDate);
+                      bookSlotMutation.reset();
+                    }}
                   />
                 </Section>
                 <Section>
                   {takenNotice}
                   <BookingNotices schedule={schedule} />
-                  <BookableTimes
-                    slots={schedule.slots}
-                    bookingSlotId={
-                      booking.isPending ? booking.variables.path.slotId : null
-                    }
-                    onBook={requestBooking}
-                  />
+                  {scheduleQuery.isPlaceholderData ? (
+                    <InlineSkeleton />
+                  ) : (
+                    <BookableTimes
+                      slots={schedule.slots}
+                      bookingSlotId={
+                        bookSlotMutation.isPending
+                          ? bookSlotMutation.variables.path.slotId
+                          : null
+                      }
+                      onBook={requestBooking}
+                    />
+                  )}
                   <Text variant="caption" color="textMuted">
                     Tap a time to book it. You can cancel up to 2 hours before.
                   </Text>

@@ -10,8 +10,8 @@ const reasonSchema = zCancellationRequest.shape.reason.unwrap();
 
 export function CancelViewingSheet({ slot }: { slot: Slot }) {
   const isBuyer = useAccount().id === slot.bookedBy;
-  const cancellation = useCancelViewing();
-  const completion = useSheetCompletion('Viewing cancelled');
+  const cancelViewingMutation = useCancelViewing();
+  const successOptions = useSheetCompletion('Viewing cancelled');
   const consequence = isBuyer
     ? 'The seller is told, and someone else can book the time.'
     : 'The buyer is told why, and the time is removed.';
@@ -24,11 +24,11 @@ export function CancelViewingSheet({ slot }: { slot: Slot }) {
       schema={isBuyer ? reasonSchema : reasonSchema.min(1)}
       confirmLabel="Cancel viewing"
       cancelLabel="Keep it"
-      mutation={cancellation}
+      mutation={cancelViewingMutation}
       onSubmit={reason =>
-        cancellation.mutate(
+        cancelViewingMutation.mutate(
           { path: { slotId: slot.id }, body: { reason } },
-          completion,
+          successOptions,
         )
       }
     />

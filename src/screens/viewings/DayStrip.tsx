@@ -9,7 +9,7 @@ import { formatDate } from '../../utils/dates';
 
 interface DayStripProps {
   days: ScheduleDay[];
-  selectedDate: string | null;
+  selectedDate: string | undefined;
   describeDay: (day: ScheduleDay) => string;
   onSelect: (date: string) => void;
 }

@@ -12,6 +12,7 @@ import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useSheetCompletion } from '../../components/sheets/useSheetCompletion';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryContent } from '../../components/states/QueryContent';
+import { InlineSkeleton } from '../../components/states/Skeleton';
 import { TextButton } from '../../components/TextButton';
 import { useSheets } from '../../contexts/SheetContext';
 import { useToasts } from '../../contexts/ToastContext';
@@ -24,17 +25,20 @@ import { ViewingRequestCard } from './ViewingRequestCard';
 const NOTICE_OPTIONS = [0, 2, 12, 24, 48];
 
 function ClearDaySheet({ homeId, date }: { homeId: string; date: string }) {
-  const deletion = useDeleteDaySlots();
-  const completion = useSheetCompletion('Open times removed');
+  const deleteDaySlotsMutation = useDeleteDaySlots();
+  const successOptions = useSheetCompletion('Open times removed');
   return (
     <ConfirmSheet
       isDestructive
       title={`Clear ${formatDate(date, 'longDay')}?`}
       message="Every open time on this day is removed. Booked viewings stay."
       confirmLabel="Remove open times"
-      mutation={deletion}
+      mutation={deleteDaySlotsMutation}
       onConfirm={() =>
-        deletion.mutate({ path: { homeId }, query: { date } }, completion)
+        deleteDaySlotsMutation.mutate(
+          { path: { homeId }, query: { date } },
+          successOptions,
+        )
       }
     />
   );
@@ -42,7 +46,7 @@ function ClearDaySheet({ homeId, date }: { homeId: string; date: string }) {
 
 function MinimumNotice({ homeId, hours }: { homeId: string; hours: number }) {
   const { showError } = useToasts();
-  const update = useUpdateHome();
+  const updateHomeMutation = useUpdateHome();
   return (
     <Section>
       <ChoiceField
@@ -53,7 +57,7 @@ function MinimumNotice({ homeId, hours }: { homeId: string; hours: number }) {
         getLabel={option => (option ? `${option} hrs` : 'None')}
         value={hours}
         onChange={minNoticeHours =>
-          update.mutate(
+          updateHomeMutation.mutate(
             { path: { homeId }, body: { minNoticeHours } },
             { onError: showError },
           )
@@ -99,15 +103,21 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>) {
                 <Section title={formatDate(selectedDate, 'longDay')}>
                   <DayStrip
                     days={days}
-                    selectedDate={selectedDate}
+                    selectedDate={
+                      scheduleQuery.isPlaceholderData ? date : selectedDate
+                    }
                     describeDay={day =>
                       `${day.bookedCount} of ${day.bookedCount + day.openCount}`
                     }
                     onSelect={setDate}
                   />
-                  {slots.map(slot => (
-                    <ScheduleSlotRow key={slot.id} slot={slot} />
-                  ))}
+                  {scheduleQuery.isPlaceholderData ? (
+                    <InlineSkeleton />
+                  ) : (
+                    slots.map(slot => (
+                      <ScheduleSlotRow key={slot.id} slot={slot} />
+                    ))
+                  )}
                   {slots.some(slot =>
                     slot.allowedActions.includes('remove'),
                   ) && (

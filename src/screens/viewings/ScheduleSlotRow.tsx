@@ -19,7 +19,7 @@ import { TimeColumn } from './TimeColumn';
 function OpenSlot({ slot }: { slot: Slot }) {
   const styles = useStyles();
   const { showError } = useToasts();
-  const deletion = useDeleteSlot();
+  const deleteSlotMutation = useDeleteSlot();
   return (
     <View style={[styles.slot, styles.open]}>
       <Text grow color="textMuted">
@@ -30,9 +30,9 @@ function OpenSlot({ slot }: { slot: Slot }) {
           tone="plain"
           icon="close"
           label={`Remove ${slot.startTime}`}
-          isLoading={deletion.isPending}
+          isLoading={deleteSlotMutation.isPending}
           onPress={() =>
-            deletion.mutate(
+            deleteSlotMutation.mutate(
               { path: { slotId: slot.id } },
               { onError: showError },
             )

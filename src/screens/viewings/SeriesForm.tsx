@@ -72,7 +72,7 @@ export function SeriesForm({
   const [series, setSeries] = useState(createDefaultSeries);
   const seriesError = findSeriesError(series);
   const previewQuery = useSeriesPreview(homeId, series, seriesError === null);
-  const creation = useCreateSlotSeries();
+  const createSlotSeriesMutation = useCreateSlotSeries();
   const preview =
     seriesError === null && !previewQuery.isError
       ? previewQuery.data
@@ -177,7 +177,7 @@ export function SeriesForm({
         {preview && <SeriesPreview preview={preview} />}
       </ScrollBody>
       <Footer>
-        <ErrorNotice error={creation.error} />
+        <ErrorNotice error={createSlotSeriesMutation.error} />
         <Button
           label={
             slotCount > 0
@@ -185,9 +185,9 @@ export function SeriesForm({
               : 'Add times'
           }
           isDisabled={slotCount === 0}
-          isLoading={creation.isPending}
+          isLoading={createSlotSeriesMutation.isPending}
           onPress={() =>
-            creation.mutate(
+            createSlotSeriesMutation.mutate(
               { path: { homeId }, body: series },
               { onSuccess: result => onAdded(result.createdSlots.length) },
             )

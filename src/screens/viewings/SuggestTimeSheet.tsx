@@ -7,16 +7,19 @@ import { createDefaultSlotTime, SlotTimeFields } from './SlotTimeFields';
 
 export function SuggestTimeSheet({ homeId }: { homeId: string }) {
   const [slotTime, setSlotTime] = useState(createDefaultSlotTime);
-  const creation = useCreateViewingRequest();
-  const completion = useSheetCompletion('Suggestion sent');
+  const createViewingRequestMutation = useCreateViewingRequest();
+  const successOptions = useSheetCompletion('Suggestion sent');
   return (
     <ConfirmSheet
       title="Suggest a time"
       message="If the seller accepts, it's booked. They have 48 hours to reply."
       confirmLabel="Send suggestion"
-      mutation={creation}
+      mutation={createViewingRequestMutation}
       onConfirm={() =>
-        creation.mutate({ path: { homeId }, body: slotTime }, completion)
+        createViewingRequestMutation.mutate(
+          { path: { homeId }, body: slotTime },
+          successOptions,
+        )
       }
     >
       <SlotTimeFields value={slotTime} onChange={setSlotTime} />

@@ -70,7 +70,7 @@ function FeedbackPrompt({ viewing }: { viewing: Viewing }) {
 function PendingRequest({ request }: { request: ViewingRequest }) {
   const navigation = useNavigation();
   const { showError } = useToasts();
-  const withdrawal = useWithdrawViewingRequest();
+  const withdrawViewingRequestMutation = useWithdrawViewingRequest();
   return (
     <Section
       title={formatDate(request.date, 'longDay')}
@@ -87,9 +87,9 @@ function PendingRequest({ request }: { request: ViewingRequest }) {
         isCompact
         tone="secondary"
         label="Withdraw suggestion"
-        isLoading={withdrawal.isPending}
+        isLoading={withdrawViewingRequestMutation.isPending}
         onPress={() =>
-          withdrawal.mutate(
+          withdrawViewingRequestMutation.mutate(
             { path: { requestId: request.id } },
             { onError: showError },
           )
@@ -106,12 +106,14 @@ export function UpcomingViewings() {
       viewing.allowedActions.includes('leave_feedback') &&
       viewing.home.cardType === 'full',
   );
-  const requests = usePagedItems(useViewingRequests()).map(request => (
+  const requestsQuery = useViewingRequests();
+  const requests = usePagedItems(requestsQuery).map(request => (
     <PendingRequest key={request.id} request={request} />
   ));
   return (
     <ViewingsByDay
       query={viewingsQuery}
+      relatedQueries={[requestsQuery]}
       getDetail={viewing => describeViewingAddress(viewing.home)}
       renderExtras={(viewing, index, nextViewing) => (
         <>

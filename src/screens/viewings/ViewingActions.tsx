@@ -16,7 +16,7 @@ export function ViewingActions({ viewing }: { viewing: Viewing }) {
   const isBuyer = useAccount().id === bookedBy;
   const canMessage = viewing.home.cardType === 'full' && bookedBy !== null;
   return (
-    <Row>
+    <Row wrap>
       {allowedActions.includes('leave_feedback') && (
         <Button
           grow

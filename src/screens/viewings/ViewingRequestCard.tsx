@@ -7,16 +7,34 @@ import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Row, Stack } from '../../components/Layout';
 import { Section } from '../../components/Section';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { useSheetCompletion } from '../../components/sheets/useSheetCompletion';
 import { Text } from '../../components/Text';
+import { useSheets } from '../../contexts/SheetContext';
 import { useToasts } from '../../contexts/ToastContext';
 import { describeBuyer } from '../../utils/buyerText';
 import { formatDateTime } from '../../utils/dates';
 import { getFirstName } from '../../utils/text';
 
+function DeclineSheet({ requestId }: { requestId: string }) {
+  const mutation = useDeclineViewingRequest();
+  const successOptions = useSheetCompletion('Suggestion declined');
+  return (
+    <ConfirmSheet
+      isDestructive
+      title="Decline this time?"
+      message="The buyer is told, and can book or suggest another."
+      confirmLabel="Decline"
+      mutation={mutation}
+      onConfirm={() => mutation.mutate({ path: { requestId } }, successOptions)}
+    />
+  );
+}
+
 export function ViewingRequestCard({ request }: { request: ViewingRequest }) {
   const { showError, showSuccess } = useToasts();
-  const acceptance = useAcceptViewingRequest();
-  const refusal = useDeclineViewingRequest();
+  const acceptViewingRequestMutation = useAcceptViewingRequest();
+  const { openSheet } = useSheets();
   const path = { requestId: request.id };
   return (
     <Section>
@@ -32,22 +50,21 @@ export function ViewingRequestCard({ request }: { request: ViewingRequest }) {
           </Text>
         </Stack>
       </Row>
-      <Row>
+      <Row wrap>
         <Button
           grow
           isCompact
           tone="secondary"
           label="Decline"
-          isLoading={refusal.isPending}
-          onPress={() => refusal.mutate({ path }, { onError: showError })}
+          onPress={() => openSheet(<DeclineSheet requestId={request.id} />)}
         />
         <Button
           grow
           isCompact
           label="Accept"
-          isLoading={acceptance.isPending}
+          isLoading={acceptViewingRequestMutation.isPending}
           onPress={() =>
-            acceptance.mutate(
+            acceptViewingRequestMutation.mutate(
               { path },
               {
                 onSuccess: () => showSuccess('Viewing booked'),

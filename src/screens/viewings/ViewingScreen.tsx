@@ -34,8 +34,8 @@ const VIEWING_STATES: Record<SlotStatus, { label: string; tone: Tone }> = {
 };
 
 function NoteSheet({ slotId, note }: { slotId: string; note: string }) {
-  const update = useSetViewingNote();
-  const completion = useSheetCompletion('Note saved');
+  const setViewingNoteMutation = useSetViewingNote();
+  const successOptions = useSheetCompletion('Note saved');
   return (
     <TextSheet
       title="Private note"
@@ -45,9 +45,12 @@ function NoteSheet({ slotId, note }: { slotId: string; note: string }) {
       initialText={note}
       schema={zViewingNote.shape.note}
       confirmLabel="Save note"
-      mutation={update}
+      mutation={setViewingNoteMutation}
       onSubmit={text =>
-        update.mutate({ path: { slotId }, body: { note: text } }, completion)
+        setViewingNoteMutation.mutate(
+          { path: { slotId }, body: { note: text } },
+          successOptions,
+        )
       }
     />
   );

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Viewing } from '../../api/generated/types.gen';
 import { usePagedItems, type PagedQuery } from '../../api/paging';
+import type { QueryStatus } from '../../api/queryStatus';
 import { Divider, Stack } from '../../components/Layout';
 import { PagedList } from '../../components/screen/PagedList';
 import { SectionSlice, SectionTitle } from '../../components/Section';
@@ -15,6 +16,7 @@ import { ViewingRow } from './ViewingRow';
 
 interface ViewingsByDayProps {
   query: PagedQuery<Viewing>;
+  relatedQueries?: QueryStatus[];
   getDetail: (viewing: Viewing) => string;
   /** Shown below a viewing. `nextViewing` is the one that follows it in the list. */
   renderExtras: (

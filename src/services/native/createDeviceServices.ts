@@ -5,6 +5,7 @@ import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { createConnectivityMonitor } from './connectivityMonitor';
 import { documentPicker } from './documentPicker';
 import { documentViewer } from './documentViewer';
+import { fileCache } from './fileCache';
 import { haptics } from './haptics';
 import { IosDateTimePicker } from './IosDateTimePicker';
 import { createLocalNotifications } from './localNotifications';
@@ -21,6 +22,7 @@ export function createDeviceServices(): DeviceServices {
     photoPicker,
     documentPicker,
     documentViewer,
+    fileCache,
     DateTimePicker:
       Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker,
     notifications: createLocalNotifications(),

@@ -1,9 +1,7 @@
 import {
   CachesDirectoryPath,
   downloadFile,
-  exists,
   mkdir,
-  unlink,
   type DownloadResultT,
 } from '@dr.pogodin/react-native-fs';
 import { viewDocument } from '@react-native-documents/viewer';
@@ -26,7 +24,7 @@ function downloadPdf(url: string, path: string): Promise<DownloadResultT> {
     downloadFile({
       fromUrl: url,
       toFile: path,
-      // A copy in the iOS URL cache would survive `clearDownloads`.
+      // Keeps a second copy out of the iOS URL cache.
       cacheable: false,
       // When a connection drops, iOS calls this and leaves `promise` pending.
       resumable: () => {
@@ -51,11 +49,5 @@ export const documentViewer: DocumentViewer = {
       mimeType: 'application/pdf',
       headerTitle: title,
     });
-  },
-
-  async clearDownloads() {
-    if (await exists(DOWNLOAD_DIRECTORY)) {
-      await unlink(DOWNLOAD_DIRECTORY);
-    }
   },
 };

@@ -20,8 +20,6 @@ import { RADII } from '../../constants/theme';
 import { formatDate } from '../../utils/dates';
 import { formatPrice } from '../../utils/money';
 import { KeyFacts } from './KeyFacts';
-import { ListingHero } from './ListingHero';
-import { ListingSummary } from './ListingSummary';
 import { MonthlyCost } from './MonthlyCost';
 
 const COLLAPSED_DESCRIPTION_LENGTH = 200;
@@ -136,21 +134,13 @@ function SharedDocuments({ documents }: { documents: Home['documents'] }) {
   );
 }
 
-export function Listing({
-  home,
-  isJustUnlocked,
-}: {
-  home: Home;
-  isJustUnlocked?: boolean;
-}) {
+export function ListingDetails({ home }: { home: Home }) {
   const floorPlans = home.photos.filter(photo => photo.isFloorPlan);
   const sharedDocuments = home.documents.filter(
     ({ visibleTo }) => visibleTo === 'viewers',
   );
   return (
     <>
-      <ListingHero home={home} isJustUnlocked={isJustUnlocked} />
-      <ListingSummary home={home} />
       {home.ownerUpdates.length > 0 && (
         <OwnerUpdates updates={home.ownerUpdates} />
       )}

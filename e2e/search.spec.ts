@@ -8,7 +8,7 @@ import {
 } from './support/actions';
 import { test } from './support/fixtures';
 import { createListing, createTownName } from './support/listings';
-import { visitScreen } from './support/visitScreen';
+import { visitScreen, waitForContent } from './support/visitScreen';
 
 test("a saved search's alert opens the new listing", async ({ openApp }) => {
   const town = createTownName();
@@ -58,4 +58,21 @@ test('the gallery steps through the photos', async ({ openApp }) => {
   await pressButton(page, 'Next photo');
 
   await expectText(page, '2 of 7');
+});
+
+test('swiping a photo shows the next one without opening the gallery', async ({
+  openApp,
+}) => {
+  const page = await visitScreen(openApp, {
+    login: 'Buyer',
+    path: '/homes/{onMarketHome}',
+  });
+  await waitForContent(page);
+
+  await page.mouse.move(340, 170);
+  await page.mouse.down();
+  await page.mouse.move(60, 170, { steps: 15 });
+  await page.mouse.up();
+
+  await expectText(page, '2 / 7');
 });

@@ -34,9 +34,9 @@ def create_dev_blueprint(settings: DevSettings) -> Blueprint:
     @blueprint.post("/slots/<uuid:slot_id>/complete")
     def complete_slot(slot_id: UUID) -> tuple[str, int]:
         home, slot = lock_parent_home(Slot, slot_id)
-        first_start = db.session.scalars(
-            select(func.min(Slot.starts_at)).filter_by(home_id=home.id)
-        )
+        # The slot moves before every slot that it could overlap: the home's and the buyer's.
+        can_overlap = (Slot.home_id == home.id) | (Slot.booked_by == slot.booked_by)
+        first_start = db.session.scalars(select(func.min(Slot.starts_at)).where(can_overlap))
         duration = slot.ends_at - slot.starts_at
         slot.ends_at = min(first_start.one(), get_now() - timedelta(minutes=1))
         slot.starts_at = slot.ends_at - duration

@@ -3,21 +3,29 @@ import { z } from 'zod';
 
 import { findText } from './actions';
 
+const OPENING_TIMEOUT_MS = 20_000;
+const SCROLL_TIMEOUT_MS = 240_000;
+
 /** Navigates inside the running app, and returns the milliseconds until the new screen has content. */
-export function measureOpening(page: Page, path: string): Promise<number> {
-  return page.evaluate(async nextPath => {
-    const previousText = document.body.innerText;
-    const startTime = performance.now();
+export async function measureOpening(
+  page: Page,
+  path: string,
+): Promise<number> {
+  const start = await page.evaluate(nextPath => {
+    const snapshot = { text: document.body.innerText, time: performance.now() };
     history.pushState(null, '', nextPath);
     dispatchEvent(new PopStateEvent('popstate'));
-    do {
-      await new Promise(requestAnimationFrame);
-    } while (
-      document.body.innerText === previousText ||
-      document.querySelector('[aria-label="Loading"]')
-    );
-    return performance.now() - startTime;
+    return snapshot;
   }, path);
+  const duration = await page.waitForFunction(
+    ({ text, time }) =>
+      document.body.innerText !== text &&
+      !document.querySelector('[aria-label="Loading"]') &&
+      performance.now() - time,
+    start,
+    { timeout: OPENING_TIMEOUT_MS },
+  );
+  return z.number().parse(await duration.jsonValue());
 }
 
 /** Returns the milliseconds of main-thread work that `action` causes. */
@@ -42,7 +50,13 @@ export async function scrollUntilText(
   page: Page,
   lastText: string,
 ): Promise<void> {
+  const deadline = Date.now() + SCROLL_TIMEOUT_MS;
   while ((await findText(page, lastText).count()) === 0) {
+    if (Date.now() > deadline) {
+      throw new Error(
+        `lastText "${lastText}" was not rendered within ${SCROLL_TIMEOUT_MS} ms`,
+      );
+    }
     await page.evaluate(async () => {
       for (const element of document.querySelectorAll('div')) {
         if (

@@ -47,7 +47,7 @@ function buildBuyer(): Buyer {
   };
 }
 
-export function buildSubscription(
+function buildSubscription(
   fields: Partial<Subscription> = {},
 ): Subscription {
   return {

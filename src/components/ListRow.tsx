@@ -11,6 +11,7 @@ import { Touchable } from './Touchable';
 
 export interface ListRowProps {
   title: string;
+  titleLineLimit?: number;
   subtitle?: string | null;
   icon?: IconName;
   tone?: Tone;
@@ -24,6 +25,7 @@ export interface ListRowProps {
 
 export function ListRow({
   title,
+  titleLineLimit,
   subtitle,
   icon,
   tone,
@@ -53,6 +55,7 @@ export function ListRow({
             <Stack grow>
               <Text
                 variant="bodyStrong"
+                numberOfLines={titleLineLimit}
                 color={
                   tone === 'error' && onPress ? 'onErrorContainer' : 'text'
                 }

@@ -22,6 +22,7 @@ export function OfferRow({ offer, hasDivider, ...rowProps }: OfferRowProps) {
     <>
       <ListRow
         {...rowProps}
+        titleLineLimit={2}
         hasDivider={hasDivider && !sale}
         trailing={
           <Stack gap="xs" align="flex-end">

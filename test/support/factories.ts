@@ -47,9 +47,7 @@ function buildBuyer(): Buyer {
   };
 }
 
-function buildSubscription(
-  fields: Partial<Subscription> = {},
-): Subscription {
+function buildSubscription(fields: Partial<Subscription> = {}): Subscription {
   return {
     status: 'none',
     plan: null,

@@ -1,11 +1,8 @@
 import { z } from 'zod';
 
 import { zPasswordChange } from '../../api/generated/zod.gen';
-import { Button } from '../../components/Button';
 import { FormField } from '../../components/forms/FormField';
 import { EmailField, PasswordField } from '../../components/forms/TextField';
-import { ErrorNotice } from '../../components/Notice';
-import { Footer } from '../../components/screen/Footer';
 import { Header } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollBody } from '../../components/screen/ScrollBody';
@@ -13,6 +10,7 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { emailSchema, useSchemaForm } from '../../utils/validation';
 import { useCodeRequest, usePendingSignIn } from './PendingSignInContext';
+import { SendCodeFooter } from './SendCodeFooter';
 
 const formSchema = z.object({
   email: emailSchema,
@@ -23,7 +21,6 @@ export function ResetPasswordScreen() {
   const [{ email }] = usePendingSignIn();
   const form = useSchemaForm(formSchema, { email, password: '' });
   const { sendCode, codeRequest } = useCodeRequest();
-  const submitForm = form.handleSubmit(sendCode);
   return (
     <Screen>
       <Header title="New password" />
@@ -48,14 +45,10 @@ export function ResetPasswordScreen() {
           />
         </Section>
       </ScrollBody>
-      <Footer>
-        <ErrorNotice error={codeRequest.error} />
-        <Button
-          label="Send my code"
-          isLoading={codeRequest.isPending}
-          onPress={() => void submitForm()}
-        />
-      </Footer>
+      <SendCodeFooter
+        codeRequest={codeRequest}
+        onSubmit={form.handleSubmit(sendCode)}
+      />
     </Screen>
   );
 }

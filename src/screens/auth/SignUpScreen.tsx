@@ -2,11 +2,8 @@ import { FormProvider } from 'react-hook-form';
 import { z } from 'zod';
 
 import { zCodeVerification } from '../../api/generated/zod.gen';
-import { Button } from '../../components/Button';
 import { FormField } from '../../components/forms/FormField';
 import { EmailField, PasswordField } from '../../components/forms/TextField';
-import { ErrorNotice } from '../../components/Notice';
-import { Footer } from '../../components/screen/Footer';
 import { Header } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollBody } from '../../components/screen/ScrollBody';
@@ -15,6 +12,7 @@ import { Text } from '../../components/Text';
 import { emailSchema, useSchemaForm } from '../../utils/validation';
 import { useCodeRequest } from './PendingSignInContext';
 import { EMPTY_PROFILE, ProfileFields, profileSchema } from './ProfileFields';
+import { SendCodeFooter } from './SendCodeFooter';
 
 const formSchema = profileSchema.extend({
   email: emailSchema,
@@ -31,7 +29,6 @@ export function SignUpScreen() {
     password: '',
   });
   const { sendCode, codeRequest } = useCodeRequest();
-  const submitForm = form.handleSubmit(sendCode);
   return (
     <Screen>
       <Header title="Create account" />
@@ -61,14 +58,10 @@ export function SignUpScreen() {
           />
         </Section>
       </ScrollBody>
-      <Footer>
-        <ErrorNotice error={codeRequest.error} />
-        <Button
-          label="Send my code"
-          isLoading={codeRequest.isPending}
-          onPress={() => void submitForm()}
-        />
-      </Footer>
+      <SendCodeFooter
+        codeRequest={codeRequest}
+        onSubmit={form.handleSubmit(sendCode)}
+      />
     </Screen>
   );
 }

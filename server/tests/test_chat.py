@@ -18,7 +18,7 @@ def server_urls(app, settings):
 
 
 @pytest.fixture
-def connect(server_urls, create_token):
+def connect_socket(server_urls, create_token):
     clients = []
 
     def connect_client(user, server_index=0, token=None):
@@ -45,29 +45,31 @@ def get_refusal(socket, thread_id, body="Hello"):
     return error["clientId"], error["code"]
 
 
-def test_invalid_token_cannot_connect(connect, buyer):
+def test_invalid_token_cannot_connect(connect_socket, buyer):
     with pytest.raises(socketio.exceptions.ConnectionError):
-        connect(buyer, token="invalid")
+        connect_socket(buyer, token="invalid")
 
 
-def test_message_reaches_a_client_on_another_process(connect, owner, buyer, thread_id):
-    owner_socket = connect(owner, server_index=1)
+def test_message_reaches_a_client_on_another_process(connect_socket, owner, buyer, thread_id):
+    owner_socket = connect_socket(owner, server_index=1)
 
-    connect(buyer).send_message(thread_id, "Is the loft boarded?")
+    connect_socket(buyer).send_message(thread_id, "Is the loft boarded?")
 
     assert owner_socket.wait_for_event("message.new")["body"] == "Is the loft boarded?"
 
 
-def test_retry_with_the_same_client_id_stores_one_message(connect, sign_in, buyer, thread_id):
-    connect(buyer).send_message(thread_id)
+def test_retry_with_the_same_client_id_stores_one_message(
+    connect_socket, sign_in, buyer, thread_id
+):
+    connect_socket(buyer).send_message(thread_id)
 
-    connect(buyer, server_index=1).send_message(thread_id)
+    connect_socket(buyer, server_index=1).send_message(thread_id)
 
     assert list_bodies(sign_in(buyer), thread_id) == ["Hello"]
 
 
-def test_burst_of_100_messages_keeps_its_order(connect, sign_in, buyer, thread_id):
-    socket, bodies = connect(buyer), [str(index) for index in range(100)]
+def test_burst_of_100_messages_keeps_its_order(connect_socket, sign_in, buyer, thread_id):
+    socket, bodies = connect_socket(buyer), [str(index) for index in range(100)]
 
     for body in bodies:
         socket.emit_message(thread_id, body, client_id=body)
@@ -77,8 +79,8 @@ def test_burst_of_100_messages_keeps_its_order(connect, sign_in, buyer, thread_i
     assert list_bodies(sign_in(buyer), thread_id) == bodies
 
 
-def test_burst_notifies_once(connect, sign_in, owner, buyer, thread_id):
-    socket = connect(buyer)
+def test_burst_notifies_once(connect_socket, sign_in, owner, buyer, thread_id):
+    socket = connect_socket(buyer)
 
     for client_id in "abc":
         socket.send_message(thread_id, client_id=client_id)
@@ -86,11 +88,11 @@ def test_burst_notifies_once(connect, sign_in, owner, buyer, thread_id):
     assert list_notification_types(sign_in(owner)) == ["message_received"]
 
 
-def test_reading_updates_the_sender(connect, owner, buyer, thread_id):
-    buyer_socket = connect(buyer)
+def test_reading_updates_the_sender(connect_socket, owner, buyer, thread_id):
+    buyer_socket = connect_socket(buyer)
     buyer_socket.send_message(thread_id)
 
-    connect(owner).socket.emit("message.read", {"threadId": thread_id})
+    connect_socket(owner).socket.emit("message.read", {"threadId": thread_id})
 
     update = buyer_socket.wait_for_event("read.update")
     assert (update["userId"], update["lastReadSequence"]) == (str(owner.id), 1)
@@ -99,28 +101,30 @@ def test_reading_updates_the_sender(connect, owner, buyer, thread_id):
 @pytest.mark.parametrize(
     "body", ["", "  \n", "x" * 2001, "a\0b", None], ids=["empty", "blank", "long", "nul", "null"]
 )
-def test_invalid_body_is_refused(connect, buyer, thread_id, body):
-    assert get_refusal(connect(buyer), thread_id, body) == ("client-1", "validation_failed")
+def test_invalid_body_is_refused(connect_socket, buyer, thread_id, body):
+    assert get_refusal(connect_socket(buyer), thread_id, body) == ("client-1", "validation_failed")
 
 
-def test_non_participant_is_refused(connect, subscriber, thread_id):
-    assert get_refusal(connect(subscriber), thread_id) == ("client-1", "not_found")
+def test_non_participant_is_refused(connect_socket, subscriber, thread_id):
+    assert get_refusal(connect_socket(subscriber), thread_id) == ("client-1", "not_found")
 
 
-def test_thread_of_a_withdrawn_home_is_read_only(connect, sign_in, owner, buyer, home, thread_id):
+def test_thread_of_a_withdrawn_home_is_read_only(
+    connect_socket, sign_in, owner, buyer, home, thread_id
+):
     set_status(sign_in(owner), home, "withdrawn")
 
-    assert get_refusal(connect(buyer), thread_id) == ("client-1", "thread_read_only")
+    assert get_refusal(connect_socket(buyer), thread_id) == ("client-1", "thread_read_only")
 
 
-def test_blocked_account_is_refused(connect, owner, buyer, thread_id):
+def test_blocked_account_is_refused(connect_socket, owner, buyer, thread_id):
     BlockFactory(blocker=owner, blocked_user=buyer)
 
-    assert get_refusal(connect(buyer), thread_id) == ("client-1", "blocked")
+    assert get_refusal(connect_socket(buyer), thread_id) == ("client-1", "blocked")
 
 
-def test_message_past_the_rate_limit_is_refused(connect, buyer, thread_id):
-    socket = connect(buyer)
+def test_message_past_the_rate_limit_is_refused(connect_socket, buyer, thread_id):
+    socket = connect_socket(buyer)
     for index in range(200):
         socket.emit_message(thread_id, client_id=str(index))
 
@@ -128,10 +132,10 @@ def test_message_past_the_rate_limit_is_refused(connect, buyer, thread_id):
 
 
 def test_sign_out_stops_an_open_socket_from_sending(
-    connect, client, create_token, buyer, thread_id
+    connect_socket, client, create_token, buyer, thread_id
 ):
     token = create_token(buyer)
-    socket = connect(buyer, token=token)
+    socket = connect_socket(buyer, token=token)
 
     client.delete("/auth/session", headers={"Authorization": f"Bearer {token}"})
 
@@ -139,22 +143,25 @@ def test_sign_out_stops_an_open_socket_from_sending(
 
 
 def test_sign_out_stops_an_open_socket_from_receiving(
-    connect, client, create_token, owner, buyer, thread_id
+    connect_socket, client, create_token, owner, buyer, thread_id
 ):
     token = create_token(owner)
-    revoked_socket, valid_socket = connect(owner, token=token), connect(owner, server_index=1)
+    revoked_socket, valid_socket = (
+        connect_socket(owner, token=token),
+        connect_socket(owner, server_index=1),
+    )
     client.delete("/auth/session", headers={"Authorization": f"Bearer {token}"})
 
-    connect(buyer).send_message(thread_id)
+    connect_socket(buyer).send_message(thread_id)
 
     valid_socket.wait_for_event("message.new")
     assert revoked_socket.events["message.new"].empty()
 
 
-def test_revocation_applies_to_an_open_socket(connect, sign_in, owner, home, thread_id):
+def test_revocation_applies_to_an_open_socket(connect_socket, sign_in, owner, home, thread_id):
     invite = InviteFactory(home=home)
     sign_in(invite.agent).post(f"/agent-invites/{invite.id}/accept")
-    socket = connect(invite.agent)
+    socket = connect_socket(invite.agent)
     socket.send_message(thread_id, client_id="before-revocation")
 
     sign_in(owner).post(f"/agent-invites/{invite.id}/revoke")
@@ -162,8 +169,8 @@ def test_revocation_applies_to_an_open_socket(connect, sign_in, owner, home, thr
     assert get_refusal(socket, thread_id) == ("client-1", "not_found")
 
 
-def test_worker_delivers_a_notification_to_an_open_socket(connect, buyer, run_job):
-    socket = connect(buyer)
+def test_worker_delivers_a_notification_to_an_open_socket(connect_socket, buyer, run_job):
+    socket = connect_socket(buyer)
     NotificationFactory(user=buyer)
 
     run_job(jobs.deliver_pushes)

@@ -16,7 +16,7 @@ from tests.support.responses import get_error
 
 
 @pytest.fixture
-def moderate(app):
+def run_moderation_command(app):
     return lambda *arguments: app.test_cli_runner().invoke(
         args=["moderation", *map(str, arguments)]
     )
@@ -75,46 +75,46 @@ def test_unblocking_restores_contact(sign_in, owner, buyer, home):
 
 
 @pytest.fixture
-def report(sign_in, buyer, home, moderate):
+def report(sign_in, buyer, home, run_moderation_command):
     sign_in(buyer).post(
         "/reports", json={"targetType": "home", "targetId": home.id, "reason": "scam"}
     )
-    return json.loads(moderate("list-reports").output)
+    return json.loads(run_moderation_command("list-reports").output)
 
 
 def test_report_shows_the_operator_its_content(report):
     assert (report["reason"], report["content"][0]["address_line"]) == ("scam", "14 Alder Road")
 
 
-def test_resolved_report_leaves_the_list(report, moderate):
-    moderate("resolve-report", report["id"], "No action")
+def test_resolved_report_leaves_the_list(report, run_moderation_command):
+    run_moderation_command("resolve-report", report["id"], "No action")
 
-    assert moderate("list-reports").output == ""
+    assert run_moderation_command("list-reports").output == ""
 
 
-def test_taken_down_listing_is_hidden(sign_in, buyer, home, moderate):
-    moderate("take-down-home", home.id)
+def test_taken_down_listing_is_hidden(sign_in, buyer, home, run_moderation_command):
+    run_moderation_command("take-down-home", home.id)
 
     assert sign_in(buyer).get(f"/homes/{home.id}").status_code == 404
 
 
-def test_taken_down_listing_cannot_be_relisted(sign_in, owner, home, moderate):
-    moderate("take-down-home", home.id)
+def test_taken_down_listing_cannot_be_relisted(sign_in, owner, home, run_moderation_command):
+    run_moderation_command("take-down-home", home.id)
 
     assert get_error(set_status(sign_in(owner), home, "on_market")) == (403, "listing_taken_down")
 
 
-def test_suspension_revokes_tokens(sign_in, buyer, moderate):
+def test_suspension_revokes_tokens(sign_in, buyer, run_moderation_command):
     client = sign_in(buyer)
 
-    moderate("suspend-user", buyer.id)
+    run_moderation_command("suspend-user", buyer.id)
 
     assert client.get("/me").status_code == 401
 
 
-def test_suspended_account_cannot_sign_in(client, moderate):
+def test_suspended_account_cannot_sign_in(client, run_moderation_command):
     user = UserFactory(password_hash=hash_password("correct horse"))
-    moderate("suspend-user", user.id)
+    run_moderation_command("suspend-user", user.id)
 
     response = client.post(
         "/auth/password", json={"email": user.email, "password": "correct horse"}
@@ -123,9 +123,9 @@ def test_suspended_account_cannot_sign_in(client, moderate):
     assert get_error(response) == (403, "account_suspended")
 
 
-def test_operator_removes_a_mark(sign_in, owner, moderate):
+def test_operator_removes_a_mark(sign_in, owner, run_moderation_command):
     mark = MarkFactory()
 
-    moderate("remove-mark", mark.id)
+    run_moderation_command("remove-mark", mark.id)
 
     assert sign_in(owner).get(f"/users/{mark.buyer_id}").json["pullOutMarks"] == []

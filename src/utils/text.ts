@@ -1,6 +1,6 @@
 import { formatNumber } from './money';
 
-export function pluralise(
+export function pluraliseNoun(
   count: number,
   singular: string,
   plural = `${singular}s`,
@@ -13,7 +13,7 @@ export function formatCount(
   singular: string,
   plural?: string,
 ): string {
-  return `${formatNumber(count)} ${pluralise(count, singular, plural)}`;
+  return `${formatNumber(count)} ${pluraliseNoun(count, singular, plural)}`;
 }
 
 /** Joins the parts that are present with a middle dot. */

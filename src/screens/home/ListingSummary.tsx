@@ -17,7 +17,7 @@ import {
   describeMoveTime,
 } from '../../utils/homeText';
 import { formatNumber, formatPrice } from '../../utils/money';
-import { joinDetails, pluralise } from '../../utils/text';
+import { joinDetails, pluraliseNoun } from '../../utils/text';
 
 export function ListingSummary({ home }: { home: Home }) {
   const moveTime = describeMoveTime(home);
@@ -65,14 +65,14 @@ export function ListingSummary({ home }: { home: Home }) {
           icon="bed-outline"
           valueVariant="bodyStrong"
           value={String(home.bedrooms)}
-          label={pluralise(home.bedrooms, 'Bedroom')}
+          label={pluraliseNoun(home.bedrooms, 'Bedroom')}
         />
         <Statistic
           isBoxed
           icon="shower"
           valueVariant="bodyStrong"
           value={String(home.bathrooms)}
-          label={pluralise(home.bathrooms, 'Bathroom')}
+          label={pluraliseNoun(home.bathrooms, 'Bathroom')}
         />
         {home.floorAreaSqFt !== null && (
           <Statistic

@@ -10,7 +10,7 @@ import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
 import { formatDate, getAgeInDays } from '../../utils/dates';
 import { formatNumber } from '../../utils/money';
-import { pluralise } from '../../utils/text';
+import { pluraliseNoun } from '../../utils/text';
 
 const CHART_HEIGHT = 68;
 const STROKE_WIDTH = 2.5;
@@ -45,7 +45,7 @@ export function InterestGrowth({ summary }: { summary: InterestSummary }) {
         <Row align="baseline">
           <Text variant="display">{formatNumber(summary.totalCount)}</Text>
           <Text color="textMuted">
-            {pluralise(summary.totalCount, 'buyer')} waiting
+            {pluraliseNoun(summary.totalCount, 'buyer')} waiting
           </Text>
         </Row>
         {summary.thisMonthCount > 0 && (

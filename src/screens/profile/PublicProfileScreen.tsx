@@ -20,7 +20,7 @@ import { useSheets } from '../../contexts/SheetContext';
 import type { ScreenProps } from '../../navigation/routes';
 import { formatDate } from '../../utils/dates';
 import { formatNumber } from '../../utils/money';
-import { joinDetails, pluralise } from '../../utils/text';
+import { joinDetails, pluraliseNoun } from '../../utils/text';
 import { ProfileMarks } from './ProfileMarks';
 
 function ProfileSummary({ profile }: { profile: Profile }) {
@@ -43,19 +43,19 @@ function ProfileSummary({ profile }: { profile: Profile }) {
           isBoxed
           valueVariant="title"
           value={formatNumber(profile.offerCount)}
-          label={`${pluralise(profile.offerCount, 'Offer')} made`}
+          label={`${pluraliseNoun(profile.offerCount, 'Offer')} made`}
         />
         <Statistic
           isBoxed
           valueVariant="title"
           value={formatNumber(profile.listingCount)}
-          label={pluralise(profile.listingCount, 'Listing')}
+          label={pluraliseNoun(profile.listingCount, 'Listing')}
         />
         <Statistic
           isBoxed
           valueVariant="title"
           value={formatNumber(profile.visitCount)}
-          label={`${pluralise(profile.visitCount, 'Home')} visited`}
+          label={`${pluraliseNoun(profile.visitCount, 'Home')} visited`}
         />
       </Grid>
     </Section>

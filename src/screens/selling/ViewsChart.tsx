@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import { createStylesHook } from '../../contexts/ThemeContext';
 import { formatDate } from '../../utils/dates';
 import { formatNumber } from '../../utils/money';
-import { formatCount, pluralise } from '../../utils/text';
+import { formatCount, pluraliseNoun } from '../../utils/text';
 
 const CHART_HEIGHT = 60;
 const MIN_BAR_HEIGHT = 6;
@@ -33,7 +33,7 @@ export function ViewsChart({
       <Row align="baseline">
         <Text variant="title">{formatNumber(totalCount)}</Text>
         <Text grow variant="caption" color="textMuted">
-          {pluralise(totalCount, 'view')} in {days.length} days
+          {pluraliseNoun(totalCount, 'view')} in {days.length} days
         </Text>
         <Text variant="caption" color="textMuted">
           {formatCount(dashboard.favouriteCount, 'save')}
